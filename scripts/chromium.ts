@@ -1,0 +1,21 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the options that launch the Chromium in CHROMIUM_PATH or on PATH. */
+export function getChromiumLaunchOptions(
+  extraArguments: string[] = []
+): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(
+      path => path !== null
+    );
+  if (!executablePath) {
+    throw new Error(
+      `CHROMIUM_PATH is unset, and PATH has none of: ${EXECUTABLE_NAMES.join(', ')}`
+    );
+  }
+  return { executablePath, args: ['--disable-quic', ...extraArguments] };
+}
