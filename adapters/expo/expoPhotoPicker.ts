@@ -1,0 +1,26 @@
+import * as ImagePicker from 'expo-image-picker';
+import type { PhotoPicker } from '../photos';
+
+export const expoPhotoPicker: PhotoPicker = {
+  async hasPermission() {
+    const permission = await ImagePicker.getMediaLibraryPermissionsAsync();
+    return permission.granted;
+  },
+  async requestPermission() {
+    const permission = await ImagePicker.requestMediaLibraryPermissionsAsync();
+    return permission.granted;
+  },
+  async pickPhotos(selectionLimit) {
+    const result = await ImagePicker.launchImageLibraryAsync({
+      mediaTypes: ['images'],
+      allowsMultipleSelection: true,
+      selectionLimit,
+      quality: 1,
+      exif: true,
+    });
+    return (result.assets ?? []).map(asset => ({
+      uri: asset.uri,
+      exifDateTime: asset.exif?.DateTimeOriginal ?? null,
+    }));
+  },
+};

@@ -1,0 +1,54 @@
+import { formatByteCount } from '@/utils/numberFormat';
+import {
+  DatabaseLockedError,
+  DatabaseVersionError,
+  InvalidInputError,
+  RecordNotFoundError,
+  StorageFullError,
+} from './errors';
+
+export interface ErrorDescription {
+  title: string;
+  detail: string;
+}
+
+/** Maps a thrown `error` to the text that the grower sees. */
+export function describeError(error: unknown): ErrorDescription {
+  if (error instanceof InvalidInputError) {
+    return {
+      title: 'That can’t be saved',
+      detail: error.issues.map(issue => `${issue.message}.`).join(' '),
+    };
+  }
+  if (error instanceof RecordNotFoundError) {
+    return {
+      title: 'That record is gone',
+      detail: 'It was deleted, or replaced by a restored backup.',
+    };
+  }
+  if (error instanceof StorageFullError) {
+    return {
+      title: 'Not enough storage',
+      detail:
+        error.requiredByteCount === null
+          ? 'Free up some space on this phone, then try again.'
+          : `This needs ${formatByteCount(error.requiredByteCount)} of free space. Free some up, then try again.`,
+    };
+  }
+  if (error instanceof DatabaseLockedError) {
+    return {
+      title: 'Your journal is busy',
+      detail: 'Nothing was changed. Try again in a moment.',
+    };
+  }
+  if (error instanceof DatabaseVersionError) {
+    return {
+      title: 'Journal saved by a newer version',
+      detail: 'Update Ristra to open it.',
+    };
+  }
+  return {
+    title: 'Something went wrong',
+    detail: error instanceof Error ? error.message : String(error),
+  };
+}
