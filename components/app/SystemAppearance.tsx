@@ -1,0 +1,15 @@
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactNode } from 'react';
+import { useTheme } from '@/theme/ThemeProvider';
+
+/** Applies the theme to the status bar and the native root view. */
+export function SystemAppearance(): ReactNode {
+  const { colors, isDark } = useTheme();
+
+  useEffect(() => {
+    void setBackgroundColorAsync(colors.background.page);
+  }, [colors]);
+
+  return <StatusBar style={isDark ? 'light' : 'dark'} />;
+}

@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+export function ExportCsvSheet(_props: {
+  plantId?: string;
+  onClose: () => void;
+}): ReactNode {
+  return null;
+}

@@ -1,0 +1,148 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { DateField } from '@/components/dates/DateField';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Toggle } from '@/components/forms/Toggle';
+import { FormScreen } from '@/components/layout/FormScreen';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useToday } from '@/contexts/TodayContext';
+import type { Harvest } from '@/domain/harvest';
+import {
+  createHarvestFormSchema,
+  getHarvestFormValues,
+  type HarvestFormOutput,
+} from '@/domain/harvestForm';
+import type { Plant } from '@/domain/plant';
+import { useAction } from '@/hooks/useAction';
+import { useFormScreen } from '@/hooks/useFormScreen';
+import {
+  useCreateHarvest,
+  useDeleteHarvest,
+  useUpdateHarvest,
+} from '@/hooks/useHarvests';
+import { SPACING } from '@/theme/tokens';
+import { formatDate } from '@/utils/isoDate';
+import { HeatRatingSection } from './HeatRatingSection';
+import { PickedSection } from './PickedSection';
+
+const STAGE_OFFER_LABEL = 'Set stage to Harvested';
+
+interface HarvestFormProps {
+  plant: Plant;
+  /** The harvest to edit. Without it the form adds one. */
+  harvest?: Harvest;
+  onDone: () => void;
+}
+
+export function HarvestForm({
+  plant,
+  harvest,
+  onDone,
+}: HarvestFormProps): ReactNode {
+  const showToast = useShowToast();
+  const requestConfirmation = useRequestConfirmation();
+  const createHarvest = useCreateHarvest();
+  const updateHarvest = useUpdateHarvest();
+  const deleteHarvest = useDeleteHarvest();
+  const dateContext = { startDate: plant.startDate, today: useToday() };
+  const form = useForm({
+    resolver: zodResolver(createHarvestFormSchema(dateContext)),
+    defaultValues: getHarvestFormValues(harvest, dateContext),
+  });
+
+  async function saveValues({
+    shouldSetHarvestedStage,
+    ...fields
+  }: HarvestFormOutput): Promise<void> {
+    const input = { ...fields, plantId: plant.id };
+    if (harvest)
+      await updateHarvest(harvest.id, input, { shouldSetHarvestedStage });
+    else await createHarvest(input, { shouldSetHarvestedStage });
+    showToast({ status: 'success', title: 'Harvest saved' });
+  }
+
+  const { screenProps, exitForm } = useFormScreen({
+    form,
+    saveValues,
+    onSaved: onDone,
+  });
+
+  const [confirmAndDelete] = useAction(async ({ id, date }: Harvest) => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-outline',
+      title: 'Delete this harvest?',
+      message: `The harvest of ${formatDate(date)} will be deleted for good.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteHarvest(id);
+    showToast({ status: 'success', title: 'Harvest deleted' });
+    exitForm(onDone);
+  });
+
+  return (
+    <FormScreen
+      {...screenProps}
+      title={harvest ? 'Edit harvest' : 'Harvest'}
+      subtitle={plant.nickname}
+      saveLabel="Save harvest"
+      headerAction={
+        harvest && (
+          <IconButton
+            icon="trash-outline"
+            label="Delete harvest"
+            variant="dangerText"
+            onPress={() => confirmAndDelete(harvest)}
+          />
+        )
+      }
+    >
+      <DateField
+        control={form.control}
+        name="date"
+        label="Date"
+        isLabelHidden
+      />
+      <PickedSection control={form.control} />
+      <HeatRatingSection control={form.control} />
+      <SectionCard title="Tasting notes" icon="restaurant-outline">
+        <FormTextField
+          control={form.control}
+          name="tastingNotes"
+          label="Tasting notes"
+          isLabelHidden
+          multiline
+          placeholder="Aroma, flavour, how the heat builds"
+        />
+      </SectionCard>
+      {plant.stage !== 'harvested' && (
+        <Card style={{ paddingVertical: SPACING.sm }}>
+          <Controller
+            control={form.control}
+            name="shouldSetHarvestedStage"
+            render={({ field }) => (
+              <ListRow
+                icon="flag"
+                title={STAGE_OFFER_LABEL}
+                trailing={
+                  <Toggle
+                    label={STAGE_OFFER_LABEL}
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
+                }
+              />
+            )}
+          />
+        </Card>
+      )}
+    </FormScreen>
+  );
+}

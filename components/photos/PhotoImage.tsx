@@ -1,0 +1,58 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from '@/components/ui/Icon';
+import { useAdapters } from '@/contexts/ServicesContext';
+import { useTheme } from '@/theme/ThemeProvider';
+
+interface PhotoImageProps {
+  uri: string;
+  contentFit?: ImageContentFit;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a private photo file, or a placeholder when it fails to load. */
+export function PhotoImage({
+  uri,
+  contentFit = 'cover',
+  style,
+}: PhotoImageProps): ReactNode {
+  const { fileSystem } = useAdapters();
+  const { colors } = useTheme();
+  const [failedUri, setFailedUri] = useState<string | null>(null);
+
+  if (failedUri === uri) {
+    return (
+      <View
+        accessible
+        role="img"
+        aria-label="Photo file is missing"
+        style={[
+          styles.frame,
+          { backgroundColor: colors.tone.gray.tint },
+          style,
+        ]}
+      >
+        <Icon name="image-outline" size={26} color={colors.text.caption} />
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.frame, style]}>
+      <Image
+        source={fileSystem.getImageSource(uri)}
+        contentFit={contentFit}
+        recyclingKey={uri}
+        enforceEarlyResizing
+        // A disk cache would keep a copy of a deleted photo.
+        cachePolicy="memory"
+        onError={() => setFailedUri(uri)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { AppText } from '@/components/ui/AppText';
+import { LinkButton } from '@/components/ui/LinkButton';
+import { SectionCard } from '@/components/ui/SectionCard';
+import { useShowToast } from '@/contexts/ToastContext';
+import { useToday } from '@/contexts/TodayContext';
+import type { Plant } from '@/domain/plant';
+import {
+  getStageLabel,
+  getStagePeriods,
+  type Stage,
+  type StagePeriod,
+} from '@/domain/stage';
+import { useAction } from '@/hooks/useAction';
+import {
+  useChangeStage,
+  useDeleteStageChange,
+  useStageHistory,
+} from '@/hooks/useStages';
+import { formatRecentDate, type IsoDate } from '@/utils/isoDate';
+import { formatCount } from '@/utils/numberFormat';
+import { StageHistorySheet } from './StageHistorySheet';
+import { StageSheet } from './StageSheet';
+import { StageStepBar } from './StageStepBar';
+
+function formatCurrentPeriod(
+  { change, dayCount }: StagePeriod,
+  today: IsoDate
+): string {
+  const label = getStageLabel(change.to);
+  const dateText = formatRecentDate(change.date, today);
+  if (change.date > today) return `${label} from ${dateText}`;
+  if (change.date === today) return `${label} since today`;
+  return `${label} since ${dateText} · ${formatCount(dayCount, 'day')}`;
+}
+
+export function StageCard({ plant }: { plant: Plant }): ReactNode {
+  const today = useToday();
+  const showToast = useShowToast();
+  const changeStage = useChangeStage();
+  const { data: history = [] } = useStageHistory(plant.id);
+  const [openSheet, setOpenSheet] = useState<'stage' | 'history' | null>(null);
+  const currentPeriod = getStagePeriods(history, today).at(-1);
+
+  const [undoChange] = useAction(useDeleteStageChange());
+  const [saveStage] = useAction(async (stage: Stage) => {
+    const [change] = await changeStage([plant.id], stage);
+    if (!change) return;
+    showToast({
+      status: 'success',
+      title: `Moved to ${getStageLabel(stage)}`,
+      action: { label: 'Undo', onPress: () => undoChange(change.id) },
+    });
+  });
+
+  return (
+    <SectionCard
+      title="Stage"
+      icon="git-commit-outline"
+      action={
+        <LinkButton
+          label="History"
+          hasChevron
+          onPress={() => setOpenSheet('history')}
+        />
+      }
+    >
+      <StageStepBar
+        stage={plant.stage}
+        onAdvance={saveStage}
+        onChooseStage={() => setOpenSheet('stage')}
+      />
+      <AppText variant="caption">
+        {currentPeriod
+          ? formatCurrentPeriod(currentPeriod, today)
+          : getStageLabel(plant.stage)}
+      </AppText>
+      {openSheet === 'stage' && (
+        <StageSheet
+          subtitle={plant.nickname}
+          value={plant.stage}
+          onSelect={saveStage}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'history' && (
+        <StageHistorySheet plant={plant} onClose={() => setOpenSheet(null)} />
+      )}
+    </SectionCard>
+  );
+}

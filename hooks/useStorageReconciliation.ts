@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+import { useServices } from '@/contexts/ServicesContext';
+
+// Keeps the directory scan out of the first screen's render.
+const STARTUP_DELAY_MS = 3000;
+
+/** Deletes the photo files that an interrupted import, delete or restore left. */
+export function useStorageReconciliation(): void {
+  const { photoStorage } = useServices();
+
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      photoStorage.reconcileStorage().catch((error: unknown) => {
+        console.warn(
+          'reconcileStorage failed; it runs again at next launch',
+          error
+        );
+      });
+    }, STARTUP_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [photoStorage]);
+}

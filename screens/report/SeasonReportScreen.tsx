@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { PageHeader } from '@/components/layout/PageHeader';
+import { Screen } from '@/components/layout/Screen';
+
+export function SeasonReportScreen(): ReactNode {
+  return (
+    <Screen>
+      <PageHeader title="SeasonReport" />
+    </Screen>
+  );
+}
