@@ -33,6 +33,55 @@ const POD_SHAPES = [
   'naga',
   'scorpion',
 ] as const;
+const TRAITS = [
+  // Flavor
+  'Sweet flesh',
+  'Fruity',
+  'Citrusy',
+  'Floral',
+  'Earthy',
+  'Smoky',
+  // Pod
+  'Thick walls',
+  'Thin walls',
+  'Crisp',
+  'Juicy',
+  'Long pods',
+  'Tiny pods',
+  'Upright pods',
+  'Striped pods',
+  'Rough skin',
+  'Unusual shape',
+  'Black seeds',
+  'Dark when unripe',
+  'Pale when unripe',
+  'Many colours',
+  // Plant
+  'Compact',
+  'Tall',
+  'Heavy cropper',
+  'Early',
+  'Long season',
+  'Cool-tolerant',
+  'Ornamental',
+  'Dark foliage',
+  'Variegated',
+  'Furry leaves',
+  // Breeding
+  'Heirloom',
+  'Landrace',
+  'F1 hybrid',
+  // Use
+  'For drying',
+  'For powder',
+  'For frying',
+  'For roasting',
+  'For stuffing',
+  'For pickling',
+  'For salsa',
+  'For sauces',
+  'For seasoning',
+] as const;
 
 export type Species = (typeof SPECIES)[number];
 export type PodColor = (typeof POD_COLORS)[number];
@@ -51,9 +100,13 @@ export const cultivarSchema = z.object({
   podLengthCm: z.number().positive(),
   /** Counted from transplant. */
   daysToMaturity: z.int().positive().nullable(),
-  origin: z.string(),
-  traits: z.array(z.string()),
-  description: z.string(),
+  origin: z.string().min(1),
+  traits: z.array(z.enum(TRAITS)).min(2).max(4),
+  description: z.string().min(1),
   imageAsset: z.string(),
 });
 export type Cultivar = z.infer<typeof cultivarSchema>;
+
+export function formatSpecies(species: Species): string {
+  return `C. ${species}`;
+}
