@@ -25,3 +25,20 @@ export function searchCultivars(query: string): Cultivar[] {
     .filter(entry => isMatch(entry.foldedText))
     .map(entry => entry.cultivar);
 }
+
+/** Returns the alias that best explains why `query` matches, unless the name does. */
+export function findMatchingAlias(
+  { name, aliases }: Cultivar,
+  query: string
+): string | undefined {
+  const termsOutsideName = foldText(query)
+    .split(' ')
+    .filter(term => !foldText(name).includes(term));
+  const partialMatches = aliases.filter(alias =>
+    termsOutsideName.some(term => foldText(alias).includes(term))
+  );
+  const isMatch = createSearchMatcher(query);
+  return (
+    partialMatches.find(alias => isMatch(foldText(alias))) ?? partialMatches[0]
+  );
+}
