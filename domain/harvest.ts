@@ -1,6 +1,11 @@
 import { z } from 'zod';
-import { sumBy } from '@/utils/collections';
-import { formatNumber, formatOneDecimal, NO_VALUE } from '@/utils/numberFormat';
+import { calculateMean, sumBy } from '@/utils/collections';
+import {
+  formatCount,
+  formatNumber,
+  formatOneDecimal,
+  NO_VALUE,
+} from '@/utils/numberFormat';
 import {
   amountSchema,
   countSchema,
@@ -8,6 +13,8 @@ import {
   isoDateSchema,
   textSchema,
 } from './fields';
+import type { WeightUnit } from './preferences';
+import { formatFruitWeight, formatWeight } from './weight';
 
 const MAX_WEIGHT_G = 100_000;
 export const MAX_HEAT_RATING = 10;
@@ -59,14 +66,31 @@ export function calculateHarvestTotals(
         ? null
         : sumBy(completeHarvests, harvest => harvest.weightG) /
           sumBy(completeHarvests, harvest => harvest.count),
-    averageHeat:
-      ratings.length === 0
-        ? null
-        : sumBy(ratings, rating => rating) / ratings.length,
+    averageHeat: calculateMean(ratings),
     ratingCount: ratings.length,
   };
 }
 
 export function formatAverageHeat(averageHeat: number | null): string {
   return averageHeat === null ? NO_VALUE : formatOneDecimal(averageHeat);
+}
+
+export function formatFruitCount(fruitCount: number): string {
+  return formatCount(fruitCount, 'fruit', 'fruit');
+}
+
+/** A total of 0 was not recorded, so it shows as no value. */
+export function formatHarvestTotals(
+  { weightG, fruitCount, weightPerFruitG, averageHeat }: HarvestTotals,
+  weightUnit: WeightUnit
+): Record<'weight' | 'fruitCount' | 'weightPerFruit' | 'averageHeat', string> {
+  return {
+    weight: weightG > 0 ? formatWeight(weightG, weightUnit) : NO_VALUE,
+    fruitCount: fruitCount > 0 ? formatNumber(fruitCount) : NO_VALUE,
+    weightPerFruit:
+      weightPerFruitG === null
+        ? NO_VALUE
+        : formatFruitWeight(weightPerFruitG, weightUnit),
+    averageHeat: formatAverageHeat(averageHeat),
+  };
 }

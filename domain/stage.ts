@@ -81,3 +81,8 @@ export function getStageSequence(stage: Stage): readonly Stage[] {
     ...GROWTH_STAGES.slice(GROWTH_STAGES.indexOf('vegetative')),
   ];
 }
+
+/** `startDate` is the sowing date only when this is true of the first stage. */
+export function isSowingStage(stage: Stage | undefined): boolean {
+  return stage === 'seed' || stage === 'germinating';
+}

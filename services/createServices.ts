@@ -13,6 +13,7 @@ import {
   loadPreferencesService,
   type PreferencesService,
 } from './preferences.service';
+import { ReportService } from './report.service';
 import { RestoreService } from './restore.service';
 import { StageService } from './stage.service';
 
@@ -27,6 +28,7 @@ export interface Services {
   photoStorage: PhotoStorageService;
   plants: PlantService;
   preferences: PreferencesService;
+  report: ReportService;
   restore: RestoreService;
   stages: StageService;
 }
@@ -49,6 +51,7 @@ export async function createServices(adapters: Adapters): Promise<Services> {
     photoStorage,
     plants: new PlantService(database, adapters, stages, photoStorage),
     preferences,
+    report: new ReportService(database, photoStorage),
     restore: new RestoreService(database, adapters, photoStorage, preferences),
     stages,
   };

@@ -20,6 +20,13 @@ export function sumBy<Item>(
   return items.reduce((sum, item) => sum + getValue(item), 0);
 }
 
+/** Returns null for no `values`. */
+export function calculateMean(values: readonly number[]): number | null {
+  return values.length === 0
+    ? null
+    : sumBy(values, value => value) / values.length;
+}
+
 /** Returns a copy of `items` with `item` removed if present, else appended. */
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item)

@@ -9,6 +9,12 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 /** A calendar date as `YYYY-MM-DD`. String order equals date order. */
 export type IsoDate = string;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  firstDate: IsoDate;
+  lastDate: IsoDate;
+}
+
 /** 0 is Sunday and 1 is Monday. */
 export type FirstWeekdayIndex = 0 | 1;
 
@@ -21,6 +27,7 @@ const DATE_PATTERNS = {
   longMonth: 'MMMM',
   monthYear: 'MMM yyyy',
   longMonthYear: 'MMMM yyyy',
+  year: 'yyyy',
 } as const;
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
@@ -64,6 +71,14 @@ export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
 
 export function getYear(date: IsoDate): number {
   return Number(date.slice(0, 4));
+}
+
+export function getDayOfMonth(date: IsoDate): number {
+  return Number(date.slice(8));
+}
+
+export function getYearRange(year: number): DateRange {
+  return { firstDate: `${year}-01-01`, lastDate: `${year}-12-31` };
 }
 
 export function getWeekStartDate(

@@ -5,12 +5,15 @@ import { AppText } from '@/components/ui/AppText';
 import { TouchableCard } from '@/components/ui/Card';
 import { Tag } from '@/components/ui/Tag';
 import { TagRow } from '@/components/ui/TagRow';
-import { MAX_HEAT_RATING, type Harvest } from '@/domain/harvest';
+import {
+  formatFruitCount,
+  MAX_HEAT_RATING,
+  type Harvest,
+} from '@/domain/harvest';
 import { formatWeight } from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
 import { SPACING } from '@/theme/tokens';
 import { formatDate } from '@/utils/isoDate';
-import { formatCount } from '@/utils/numberFormat';
 import { joinWithCommas } from '@/utils/text';
 import { getHeatTone } from './heatTone';
 
@@ -30,8 +33,7 @@ export function HarvestCard({
   const { date, count, weightG, heatRating, tastingNotes } = harvest;
   const title = `Harvest ${harvestNumber}`;
   const weightText = weightG > 0 && formatWeight(weightG, weightUnit);
-  const countText =
-    (count > 0 || !weightText) && formatCount(count, 'fruit', 'fruit');
+  const countText = (count > 0 || !weightText) && formatFruitCount(count);
   const heatText =
     heatRating !== null && `Heat ${heatRating} of ${MAX_HEAT_RATING}`;
 

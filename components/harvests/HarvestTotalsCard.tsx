@@ -3,12 +3,11 @@ import { FactRow } from '@/components/ui/FactRow';
 import { SectionCard } from '@/components/ui/SectionCard';
 import {
   calculateHarvestTotals,
-  formatAverageHeat,
+  formatHarvestTotals,
   type Harvest,
 } from '@/domain/harvest';
-import { formatFruitWeight, formatWeight } from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
-import { formatCount, formatNumber, NO_VALUE } from '@/utils/numberFormat';
+import { formatCount } from '@/utils/numberFormat';
 
 export function HarvestTotalsCard({
   harvests,
@@ -16,35 +15,25 @@ export function HarvestTotalsCard({
   harvests: readonly Harvest[];
 }): ReactNode {
   const { weightUnit } = usePreferences();
-  const { weightG, fruitCount, weightPerFruitG, averageHeat, ratingCount } =
-    calculateHarvestTotals(harvests);
+  const totals = calculateHarvestTotals(harvests);
+  const texts = formatHarvestTotals(totals, weightUnit);
 
   return (
     <SectionCard
       title="Totals"
       icon="basket-outline"
       note={
-        ratingCount > 0 ? formatCount(ratingCount, 'heat rating') : undefined
+        totals.ratingCount > 0
+          ? formatCount(totals.ratingCount, 'heat rating')
+          : undefined
       }
     >
       <FactRow
         facts={[
-          {
-            label: 'Weight',
-            value: weightG > 0 ? formatWeight(weightG, weightUnit) : NO_VALUE,
-          },
-          {
-            label: 'Fruit',
-            value: fruitCount > 0 ? formatNumber(fruitCount) : NO_VALUE,
-          },
-          {
-            label: 'Per fruit',
-            value:
-              weightPerFruitG === null
-                ? NO_VALUE
-                : formatFruitWeight(weightPerFruitG, weightUnit),
-          },
-          { label: 'Avg heat', value: formatAverageHeat(averageHeat) },
+          { label: 'Weight', value: texts.weight },
+          { label: 'Fruit', value: texts.fruitCount },
+          { label: 'Per fruit', value: texts.weightPerFruit },
+          { label: 'Avg heat', value: texts.averageHeat },
         ]}
       />
     </SectionCard>

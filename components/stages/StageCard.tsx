@@ -19,6 +19,7 @@ import {
 } from '@/hooks/useStages';
 import { formatRecentDate, type IsoDate } from '@/utils/isoDate';
 import { formatCount } from '@/utils/numberFormat';
+import { RipeningEstimateRow } from './RipeningEstimateRow';
 import { StageHistorySheet } from './StageHistorySheet';
 import { StageSheet } from './StageSheet';
 import { StageStepBar } from './StageStepBar';
@@ -75,6 +76,7 @@ export function StageCard({ plant }: { plant: Plant }): ReactNode {
           ? formatCurrentPeriod(currentPeriod, today)
           : getStageLabel(plant.stage)}
       </AppText>
+      <RipeningEstimateRow plant={plant} history={history} />
       {openSheet === 'stage' && (
         <StageSheet
           subtitle={plant.nickname}

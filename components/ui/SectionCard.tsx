@@ -1,50 +1,16 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '@/theme/ThemeProvider';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
-import { AppText } from './AppText';
+import { SPACING } from '@/theme/tokens';
 import { Card } from './Card';
-import { Icon, type IconName } from './Icon';
-
-interface SectionCardProps {
-  title: string;
-  icon: IconName;
-  /** Short text at the end of the header, such as a unit. */
-  note?: string;
-  /** A `LinkButton` at the end of the header. */
-  action?: ReactNode;
-  children: ReactNode;
-}
+import { SectionHeader, type SectionHeaderProps } from './SectionHeader';
 
 export function SectionCard({
-  title,
-  icon,
-  note,
-  action,
   children,
-}: SectionCardProps): ReactNode {
-  const { colors } = useTheme();
+  ...headerProps
+}: PropsWithChildren<SectionHeaderProps>): ReactNode {
   return (
     <Card style={styles.card}>
-      <View style={styles.header}>
-        <View style={styles.titleRow}>
-          <Icon name={icon} size={16} />
-          <AppText
-            role="heading"
-            variant="sectionTitle"
-            color={colors.tone.navy.text}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-        </View>
-        {note !== undefined && (
-          <AppText variant="captionStrong" color={colors.text.caption}>
-            {note}
-          </AppText>
-        )}
-        {action}
-      </View>
+      <SectionHeader {...headerProps} />
       <View style={styles.content}>{children}</View>
     </Card>
   );
@@ -52,21 +18,5 @@ export function SectionCard({
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
-  header: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-  titleRow: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-  },
-  title: { flexShrink: 1 },
   content: { gap: SPACING.sm },
 });
