@@ -18,7 +18,10 @@ export interface PickedDocument {
 }
 
 export interface PickedDirectory {
-  /** Copies the file under its own name. Rejects when that name exists. */
+  /**
+   * Copies the file under its own name, and deletes a partial copy. Rejects
+   * with "already exists" in the message when that name is taken.
+   */
   addFile(fileUri: string): Promise<void>;
 }
 

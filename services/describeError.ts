@@ -1,4 +1,5 @@
 import { formatByteCount } from '@/utils/numberFormat';
+import { describeBackupError } from './backup/describeBackupError';
 import {
   DatabaseLockedError,
   DatabaseVersionError,
@@ -47,8 +48,10 @@ export function describeError(error: unknown): ErrorDescription {
       detail: 'Update Ristra to open it.',
     };
   }
-  return {
-    title: 'Something went wrong',
-    detail: error instanceof Error ? error.message : String(error),
-  };
+  return (
+    describeBackupError(error) ?? {
+      title: 'Something went wrong',
+      detail: error instanceof Error ? error.message : String(error),
+    }
+  );
 }

@@ -62,23 +62,28 @@ export async function replaceJournalRecords(
   await harvestTable.insertRecords(sql, records.harvests);
 }
 
+/** Counts the records of the plant with `plantId`, or without it all records. */
+export async function selectRecordCounts(
+  sql: SqlConnection,
+  plantId?: string
+): Promise<RecordCounts> {
+  const { plantFilter, childFilter, parameters } = getPlantScope(plantId);
+  const [counts] = await sql.selectRows<RecordCounts>(
+    `SELECT
+       (SELECT count(*) FROM plants ${plantFilter}) AS plants,
+       (SELECT count(*) FROM checkIns ${childFilter}) AS checkIns,
+       (SELECT count(*) FROM harvests ${childFilter}) AS harvests,
+       (SELECT count(*) FROM photos ${childFilter}) AS photos`,
+    parameters
+  );
+  if (!counts) throw new Error('the count query returned no row');
+  return counts;
+}
+
 export class JournalService {
   constructor(private readonly database: Database) {}
 
-  /** Counts the records of the plant with `plantId`, or without it all records. */
   countRecords(plantId?: string): Promise<RecordCounts> {
-    const { plantFilter, childFilter, parameters } = getPlantScope(plantId);
-    return this.database.runQuery(async sql => {
-      const [counts] = await sql.selectRows<RecordCounts>(
-        `SELECT
-           (SELECT count(*) FROM plants ${plantFilter}) AS plants,
-           (SELECT count(*) FROM checkIns ${childFilter}) AS checkIns,
-           (SELECT count(*) FROM harvests ${childFilter}) AS harvests,
-           (SELECT count(*) FROM photos ${childFilter}) AS photos`,
-        parameters
-      );
-      if (!counts) throw new Error('the count query returned no row');
-      return counts;
-    });
+    return this.database.runQuery(sql => selectRecordCounts(sql, plantId));
   }
 }

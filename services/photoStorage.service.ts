@@ -71,7 +71,9 @@ export class PhotoStorageService {
   /** Deletes inactive generations, and files that have no row. */
   reconcileStorage(): Promise<void> {
     return this.runExclusive(async () => {
-      const { activeDirectoryUri, rows } = await this.database.runQuery(
+      // BEGIN throws if a failed rollback left a transaction open, so files
+      // are never deleted on the basis of uncommitted rows.
+      const { activeDirectoryUri, rows } = await this.database.runInTransaction(
         async sql => ({
           activeDirectoryUri: await this.selectActiveDirectoryUri(sql),
           rows: await sql.selectRows<{ fileName: string }>(

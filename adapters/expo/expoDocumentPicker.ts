@@ -2,6 +2,25 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File } from 'expo-file-system';
 import type { DocumentPicker } from '../documents';
 
+async function copyIntoDirectory(
+  file: File,
+  directory: Directory
+): Promise<void> {
+  // The URI of a child of an Android `content://` directory cannot be derived.
+  const findEntry = (): File | Directory | undefined =>
+    directory.list().find(entry => entry.name === file.name);
+
+  // Checked first, so that the cleanup never deletes an earlier file.
+  if (findEntry())
+    throw new Error(`${file.name} already exists in the directory`);
+  try {
+    await file.copy(directory);
+  } catch (error) {
+    findEntry()?.delete();
+    throw error;
+  }
+}
+
 export const expoDocumentPicker: DocumentPicker = {
   async pickDocument({ copyToCacheDirectory }) {
     // Some providers disable .json files under any narrower type.
@@ -17,7 +36,9 @@ export const expoDocumentPicker: DocumentPicker = {
   async pickDirectory() {
     try {
       const directory = await Directory.pickDirectoryAsync();
-      return { addFile: fileUri => new File(fileUri).copy(directory) };
+      return {
+        addFile: fileUri => copyIntoDirectory(new File(fileUri), directory),
+      };
     } catch (error) {
       if (String(error).includes('cancelled by the user')) return null;
       throw error;
