@@ -1,11 +1,16 @@
 export interface PickedPhoto {
-  /** The picker's copy in the cache directory. The caller deletes it. */
+  /**
+   * Usually a temporary copy. For a file of unknown type, Android returns the
+   * `content://` URI of the original, so the caller never deletes this URI.
+   */
   uri: string;
   /** EXIF DateTimeOriginal: `YYYY:MM:DD HH:MM:SS` in the camera's local time. */
   exifDateTime: string | null;
 }
 
 export interface PhotoPicker {
+  /** The cache subdirectory that receives the copies, with their GPS tags. */
+  readonly temporaryDirectoryName: string;
   hasPermission(): Promise<boolean>;
   requestPermission(): Promise<boolean>;
   /** `selectionLimit` is from 1 to 100. Returns an empty array on cancel. */
@@ -18,7 +23,7 @@ export interface ImageSize {
 }
 
 export interface EncodedImage extends ImageSize {
-  /** A new file in the cache directory. The caller moves or deletes it. */
+  /** A new temporary file. On Android a full disk truncates it without an error. */
   uri: string;
 }
 
@@ -30,6 +35,8 @@ export interface JpegOptions {
 }
 
 export interface ImageEncoder {
+  /** The cache subdirectory that receives the encoded files. */
+  readonly temporaryDirectoryName: string;
   /** Writes an upright JPEG without metadata. */
   encodeJpeg(sourceUri: string, options: JpegOptions): Promise<EncodedImage>;
 }

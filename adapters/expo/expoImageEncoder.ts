@@ -6,6 +6,7 @@ import {
 import type { ImageEncoder } from '../photos';
 
 export const expoImageEncoder: ImageEncoder = {
+  temporaryDirectoryName: 'ImageManipulator',
   async encodeJpeg(sourceUri, { quality, getTargetSize }) {
     const context = ImageManipulator.manipulate(sourceUri);
     let uprightImage: ImageRef | undefined;

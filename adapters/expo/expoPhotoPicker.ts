@@ -2,6 +2,7 @@ import * as ImagePicker from 'expo-image-picker';
 import type { PhotoPicker } from '../photos';
 
 export const expoPhotoPicker: PhotoPicker = {
+  temporaryDirectoryName: 'ImagePicker',
   async hasPermission() {
     const permission = await ImagePicker.getMediaLibraryPermissionsAsync();
     return permission.granted;
@@ -15,8 +16,11 @@ export const expoPhotoPicker: PhotoPicker = {
       mediaTypes: ['images'],
       allowsMultipleSelection: true,
       selectionLimit,
-      quality: 1,
       exif: true,
+      // With these two, the picker copies each file without decoding it.
+      quality: 1,
+      preferredAssetRepresentationMode:
+        ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Current,
     });
     return (result.assets ?? []).map(asset => ({
       uri: asset.uri,

@@ -1,13 +1,21 @@
 import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { useAdapters } from '@/contexts/ServicesContext';
 import { useTheme } from '@/theme/ThemeProvider';
 
+const MISSING_FILE_LABEL = 'Photo file is missing';
+
 interface PhotoImageProps {
   uri: string;
   contentFit?: ImageContentFit;
+  /**
+   * For a large or zoomable photo. Otherwise the file is decoded only at the
+   * size that fits inside the frame.
+   */
+  isFullResolution?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
@@ -15,6 +23,7 @@ interface PhotoImageProps {
 export function PhotoImage({
   uri,
   contentFit = 'cover',
+  isFullResolution = false,
   style,
 }: PhotoImageProps): ReactNode {
   const { fileSystem } = useAdapters();
@@ -26,7 +35,7 @@ export function PhotoImage({
       <View
         accessible
         role="img"
-        aria-label="Photo file is missing"
+        aria-label={MISSING_FILE_LABEL}
         style={[
           styles.frame,
           { backgroundColor: colors.tone.gray.tint },
@@ -34,6 +43,9 @@ export function PhotoImage({
         ]}
       >
         <Icon name="image-outline" size={26} color={colors.text.caption} />
+        {isFullResolution && (
+          <AppText variant="captionStrong">{MISSING_FILE_LABEL}</AppText>
+        )}
       </View>
     );
   }
@@ -43,7 +55,8 @@ export function PhotoImage({
         source={fileSystem.getImageSource(uri)}
         contentFit={contentFit}
         recyclingKey={uri}
-        enforceEarlyResizing
+        enforceEarlyResizing={!isFullResolution}
+        allowDownscaling={!isFullResolution}
         // A disk cache would keep a copy of a deleted photo.
         cachePolicy="memory"
         onError={() => setFailedUri(uri)}

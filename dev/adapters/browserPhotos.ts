@@ -2,6 +2,7 @@ import type { ImageEncoder, PhotoPicker } from '@/adapters/photos';
 import type { BrowserFileSystem } from './browserFileSystem';
 import { chooseFiles } from './chooseFiles';
 
+const TEMPORARY_DIRECTORY_NAME = 'BrowserPhotos';
 const EXIF_SEGMENT_MAX_BYTES = 65_536;
 const EXIF_DATE_TIME_PATTERN = /\d{4}:\d\d:\d\d \d\d:\d\d:\d\d/;
 
@@ -11,18 +12,28 @@ async function readExifDateTime(file: File): Promise<string | null> {
   return EXIF_DATE_TIME_PATTERN.exec(header)?.[0] ?? null;
 }
 
+async function writeTemporaryFile(
+  fileSystem: BrowserFileSystem,
+  blob: Blob
+): Promise<string> {
+  const fileUri = `${fileSystem.cacheDirectoryUri}${TEMPORARY_DIRECTORY_NAME}/${crypto.randomUUID()}`;
+  fileSystem.addFile(fileUri, new Uint8Array(await blob.arrayBuffer()));
+  return fileUri;
+}
+
 export function createBrowserPhotoPicker(
   fileSystem: BrowserFileSystem,
   isGranted: () => boolean
 ): PhotoPicker {
   return {
+    temporaryDirectoryName: TEMPORARY_DIRECTORY_NAME,
     hasPermission: async () => isGranted(),
     requestPermission: async () => isGranted(),
     async pickPhotos(selectionLimit) {
       const files = await chooseFiles({ accept: 'image/*', multiple: true });
       return Promise.all(
         files.slice(0, selectionLimit).map(async file => ({
-          uri: await fileSystem.addCachedBlob(file),
+          uri: await writeTemporaryFile(fileSystem, file),
           exifDateTime: await readExifDateTime(file),
         }))
       );
@@ -34,6 +45,7 @@ export function createBrowserImageEncoder(
   fileSystem: BrowserFileSystem
 ): ImageEncoder {
   return {
+    temporaryDirectoryName: TEMPORARY_DIRECTORY_NAME,
     async encodeJpeg(sourceUri, { quality, getTargetSize }) {
       const bitmap = await createImageBitmap(
         fileSystem.readBlob(sourceUri, 'image/jpeg')
@@ -46,7 +58,7 @@ export function createBrowserImageEncoder(
       canvas.getContext('2d')?.drawImage(bitmap, 0, 0, width, height);
       bitmap.close();
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-      return { uri: await fileSystem.addCachedBlob(blob), width, height };
+      return { uri: await writeTemporaryFile(fileSystem, blob), width, height };
     },
   };
 }

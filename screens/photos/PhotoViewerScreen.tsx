@@ -1,11 +1,31 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
+import { PhotoViewer } from '@/components/photos/PhotoViewer';
+import { PlantPhotosView } from '@/components/photos/PlantPhotosView';
+import type { ScreenProps } from '@/navigation/routes';
+import { ThemeProvider } from '@/theme/ThemeProvider';
 
-export function PhotoViewerScreen(): ReactNode {
+export function PhotoViewerScreen({
+  route,
+  navigation,
+}: ScreenProps<'PhotoViewer'>): ReactNode {
+  const { plantId, photoId } = route.params;
   return (
-    <Screen>
-      <PageHeader title="PhotoViewer" />
-    </Screen>
+    <ThemeProvider appearance="dark">
+      <StatusBar style="light" />
+      <Screen isEdgeToEdge>
+        <PlantPhotosView plantId={plantId} onBack={navigation.goBack}>
+          {(plant, photos) => (
+            <PhotoViewer
+              plant={plant}
+              photos={photos}
+              initialPhotoId={photoId}
+              onClose={navigation.goBack}
+            />
+          )}
+        </PlantPhotosView>
+      </Screen>
+    </ThemeProvider>
   );
 }

@@ -13,32 +13,46 @@ export function buildJpegBytes(content = 'photo') {
   ]);
 }
 
-/** Picks `selection`. Like the system picker, it leaves copies in the cache. */
+/** Returns a source file for the fake encoder: the upright size as JSON. */
+export function buildSourceBytes({
+  width = 800,
+  height = 600,
+  isCorrupt = false,
+} = {}) {
+  return Buffer.from(JSON.stringify({ width, height, isCorrupt }));
+}
+
+/**
+ * Picks `selection`, whose items take `exifDateTime` and the options of
+ * `buildSourceBytes`. Like the system picker, it leaves copies in the cache.
+ */
 export function createFakePhotoPicker(fileSystem) {
   const picker = {
+    temporaryDirectoryName: 'ImagePicker',
     isGranted: true,
     selection: [],
     hasPermission: async () => picker.isGranted,
     requestPermission: async () => picker.isGranted,
     async pickPhotos(selectionLimit) {
       return picker.selection.slice(0, selectionLimit).map(photo => {
-        const { width = 800, height = 600, exifDateTime = null } = photo;
         const uri = `${fileSystem.cacheDirectoryUri}ImagePicker/${randomUUID()}.jpg`;
-        fileSystem.addFile(uri, Buffer.from(JSON.stringify({ width, height })));
-        return { uri, exifDateTime };
+        fileSystem.addFile(uri, buildSourceBytes(photo));
+        return { uri, exifDateTime: photo.exifDateTime ?? null };
       });
     },
   };
   return picker;
 }
 
-/** Encodes the files that `createFakePhotoPicker` writes. */
+/** Encodes the files that `buildSourceBytes` builds. */
 export function createFakeImageEncoder(fileSystem) {
   return {
+    temporaryDirectoryName: 'ImageManipulator',
     async encodeJpeg(sourceUri, { getTargetSize }) {
-      const uprightSize = JSON.parse(
+      const { isCorrupt, ...uprightSize } = JSON.parse(
         Buffer.from(fileSystem.readFile(sourceUri)).toString()
       );
+      if (isCorrupt) throw new Error(`Could not load the image: ${sourceUri}`);
       const uri = `${fileSystem.cacheDirectoryUri}ImageManipulator/${randomUUID()}.jpg`;
       fileSystem.addFile(uri, buildJpegBytes(sourceUri));
       return { uri, ...getTargetSize(uprightSize) };

@@ -1,0 +1,73 @@
+import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import type { TimelinePhoto } from '@/domain/photoTimeline';
+import type { ErrorDescription } from '@/services/describeError';
+import type { ShareFailure } from '@/services/photo.service';
+import { formatDate, type IsoDate } from '@/utils/isoDate';
+import { useAction } from './useAction';
+import {
+  useDeletePhoto,
+  useSharePhoto,
+  useUpdateCaptureDate,
+} from './usePhotos';
+
+const SHARE_FAILURES: Record<ShareFailure, ErrorDescription> = {
+  fileMissing: {
+    title: 'This photo can’t be shared',
+    detail: 'Its file is missing from this phone.',
+  },
+  sharingUnavailable: {
+    title: 'Sharing isn’t available',
+    detail: 'This phone can’t open the share sheet.',
+  },
+};
+
+interface PhotoActions {
+  openShareSheet: () => void;
+  changeDate: (date: IsoDate) => void;
+  confirmAndDelete: () => void;
+}
+
+/** Returns the viewer's event handlers for `photo`. Each shows its own outcome. */
+export function usePhotoActions(photo: TimelinePhoto): PhotoActions {
+  const showToast = useShowToast();
+  const requestConfirmation = useRequestConfirmation();
+  const sharePhoto = useSharePhoto();
+  const updateCaptureDate = useUpdateCaptureDate();
+  const deletePhoto = useDeletePhoto();
+
+  const [openShareSheet] = useAction(async () => {
+    const outcome = await sharePhoto(photo);
+    if (outcome !== 'shared')
+      showToast({ status: 'error', ...SHARE_FAILURES[outcome] });
+  });
+
+  const [undoDateChange] = useAction(updateCaptureDate);
+  const [changeDate] = useAction(async (date: IsoDate) => {
+    if (date === photo.takenAt) return;
+    await updateCaptureDate(photo.id, date);
+    showToast({
+      status: 'success',
+      title: 'Date changed',
+      action: {
+        label: 'Undo',
+        onPress: () => undoDateChange(photo.id, photo.takenAt),
+      },
+    });
+  });
+
+  const [confirmAndDelete] = useAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      icon: 'trash-outline',
+      title: 'Delete this photo?',
+      message: `The photo of ${formatDate(photo.date)} will be deleted from Ristra for good. Your phone’s photo library isn’t touched.`,
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deletePhoto(photo.id);
+    showToast({ status: 'success', title: 'Photo deleted' });
+  });
+
+  return { openShareSheet, changeDate, confirmAndDelete };
+}
