@@ -1,0 +1,64 @@
+import { STAGE_ICONS } from '@/components/stages/stageIcons';
+import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
+import { useShowToast } from '@/contexts/ToastContext';
+import type { Plant } from '@/domain/plant';
+import { getStageLabel, type Stage } from '@/domain/stage';
+import { useAction } from '@/hooks/useAction';
+import { useChangeStage } from '@/hooks/useStages';
+import { formatCount, formatNumber } from '@/utils/numberFormat';
+import { joinWithAnd } from '@/utils/text';
+
+const MAX_NAMED_PLANT_COUNT = 8;
+
+function formatSkippedPlants(plants: readonly Plant[], stage: Stage): string {
+  const names = plants
+    .slice(0, MAX_NAMED_PLANT_COUNT)
+    .map(plant => plant.nickname);
+  const remainingCount = plants.length - names.length;
+  if (remainingCount > 0) names.push(`${formatNumber(remainingCount)} more`);
+  return `${joinWithAnd(names)} ${plants.length === 1 ? 'is' : 'are'} already at ${getStageLabel(stage)}.`;
+}
+
+/** Returns a handler that moves `plants` to a stage, after naming those that it skips. */
+export function useBulkStageChange(
+  plants: readonly Plant[],
+  onSaved: () => void
+): (stage: Stage) => void {
+  const showToast = useShowToast();
+  const requestConfirmation = useRequestConfirmation();
+  const changeStage = useChangeStage();
+
+  const [saveStage] = useAction(async (stage: Stage) => {
+    const skippedPlants = plants.filter(plant => plant.stage === stage);
+    const plantIds = plants
+      .filter(plant => plant.stage !== stage)
+      .map(plant => plant.id);
+    const countText = formatCount(plantIds.length, 'plant');
+
+    if (plantIds.length === 0) {
+      showToast({
+        status: 'warning',
+        title: 'Nothing to change',
+        detail: formatSkippedPlants(skippedPlants, stage),
+      });
+      return;
+    }
+    if (skippedPlants.length > 0) {
+      const isConfirmed = await requestConfirmation({
+        icon: STAGE_ICONS[stage],
+        title: `Move ${countText} to ${getStageLabel(stage)}?`,
+        message: formatSkippedPlants(skippedPlants, stage),
+        confirmLabel: 'Move',
+      });
+      if (!isConfirmed) return;
+    }
+
+    await changeStage(plantIds, stage);
+    showToast({
+      status: 'success',
+      title: `${countText} moved to ${getStageLabel(stage)}`,
+    });
+    onSaved();
+  });
+  return saveStage;
+}
