@@ -5,7 +5,7 @@ import { openSettings } from 'expo-linking';
 import type { Adapters } from '../adapters';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { createExpoFileSystem } from './expoFileSystem';
-import { expoHaptics } from './expoHaptics';
+import { createExpoHaptics } from './expoHaptics';
 import { expoImageEncoder } from './expoImageEncoder';
 import { expoPhotoPicker } from './expoPhotoPicker';
 import { expoSharing } from './expoSharing';
@@ -19,7 +19,7 @@ export function createNativeAdapters(): Adapters {
     clock: { getNow: () => new Date() },
     documentPicker: expoDocumentPicker,
     fileSystem: createExpoFileSystem(),
-    haptics: expoHaptics,
+    haptics: createExpoHaptics(),
     imageEncoder: expoImageEncoder,
     keyValueStorage: AsyncStorage,
     photoPicker: expoPhotoPicker,
