@@ -1,0 +1,37 @@
+/** Skin colors in sRGB, before lighting. */
+export const SKIN_COLORS = {
+  scarlet: '#dc2410',
+  red: '#c8100e',
+  crimson: '#a80b12',
+  maroon: '#741014',
+  orange: '#f26f0c',
+  amber: '#f58e0c',
+  gold: '#f5b010',
+  yellow: '#f2c414',
+  lemon: '#eed420',
+  wax: '#e2da6c',
+  ivory: '#ece2ae',
+  white: '#f0ead0',
+  peach: '#f5a05c',
+  blush: '#f3b888',
+  pink: '#e58c92',
+  violet: '#8a52ac',
+  purple: '#56207a',
+  indigo: '#392868',
+  eggplant: '#3a153f',
+  black: '#1b1320',
+  brown: '#5a2414',
+  cocoa: '#421d14',
+  chartreuse: '#b4c846',
+  lime: '#7fae24',
+  grass: '#4c8e1a',
+  green: '#2b7217',
+  forest: '#1c5716',
+  pine: '#173f18',
+};
+
+export const BRAND_COLORS = {
+  navy: '#182d49',
+  lightNavy: '#24426a',
+  gold: '#e9ad14',
+};
