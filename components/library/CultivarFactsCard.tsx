@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FactRow, type Fact } from '@/components/ui/FactRow';
-import type { Cultivar } from '@/domain/cultivar';
+import type { Cultivar, PodColor } from '@/domain/cultivar';
 import {
   formatMaturity,
   formatPod,
@@ -27,12 +27,7 @@ export function CultivarFactsCard({
     {
       label: 'Ripens to',
       value: capitalizeText(joinWithCommas(cultivar.colors)),
-      leading: cultivar.colors.map(color => (
-        <View
-          key={color}
-          style={[styles.swatch, { backgroundColor: POD_SWATCHES[color] }]}
-        />
-      )),
+      leading: <PodSwatch podColors={cultivar.colors} />,
     },
     { label: 'Pod', value: formatPod(cultivar) },
     { label: 'Origin', value: cultivar.origin },
@@ -44,11 +39,10 @@ export function CultivarFactsCard({
         {facts.map(fact => (
           <View
             key={fact.label}
-            style={{
-              flexGrow: 1,
-              flexBasis: `${MIN_COLUMN_PERCENT * fontScale}%`,
-              maxWidth: '100%',
-            }}
+            style={[
+              styles.cell,
+              { flexBasis: `${MIN_COLUMN_PERCENT * fontScale}%` },
+            ]}
           >
             <FactRow facts={[fact]} />
           </View>
@@ -66,8 +60,33 @@ export function CultivarFactsCard({
   );
 }
 
+/** A dot with one stripe for each of `podColors`. */
+function PodSwatch({
+  podColors,
+}: {
+  podColors: readonly PodColor[];
+}): ReactNode {
+  return (
+    <View style={styles.swatch}>
+      {podColors.map(color => (
+        <View
+          key={color}
+          style={{ flex: 1, backgroundColor: POD_SWATCHES[color] }}
+        />
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  swatch: { width: 11, height: 11, borderRadius: RADIUS.pill },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  swatch: {
+    width: 14,
+    height: 14,
+    flexDirection: 'row',
+    overflow: 'hidden',
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -18,7 +18,7 @@ const SORT_LABELS: Record<LibrarySortOrder, string> = {
   mildest: 'Mildest',
   hottest: 'Hottest',
   name: 'Name',
-  maturity: 'Days to maturity',
+  maturity: 'Earliest',
 };
 
 interface LibraryFilterSheetProps {

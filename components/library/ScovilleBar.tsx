@@ -7,6 +7,10 @@ import { HEAT_GRADIENT } from '@/theme/colors';
 import { useTheme } from '@/theme/ThemeProvider';
 import { RADIUS } from '@/theme/tokens';
 
+// The gradient's last color is too dark to see on a dark card.
+const [GREEN, GOLD, ORANGE, RED] = HEAT_GRADIENT;
+const DARK_THEME_GRADIENT = [GREEN, GOLD, ORANGE, RED, RED] as const;
+
 interface ScovilleBarProps {
   range: ScovilleRange;
   height: number;
@@ -32,6 +36,7 @@ function GradientSegment({
   end,
   opacity,
 }: ScaleInterval & { opacity: number }): ReactNode {
+  const { isDark } = useTheme();
   const length = end - start;
   return (
     <View
@@ -41,7 +46,7 @@ function GradientSegment({
       ]}
     >
       <LinearGradient
-        colors={HEAT_GRADIENT}
+        colors={isDark ? DARK_THEME_GRADIENT : HEAT_GRADIENT}
         start={{ x: 0, y: 0 }}
         end={{ x: 1, y: 0 }}
         style={[

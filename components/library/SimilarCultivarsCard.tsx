@@ -16,8 +16,8 @@ import { SPACING } from '@/theme/tokens';
 import { MAX_FONT_SCALE } from '@/theme/typography';
 
 const TILE_COUNT = 8;
-// Fits both bounds of the longest range on one line.
-const TILE_WIDTH = 132;
+// Fits the longest range on one line.
+const TILE_WIDTH = 144;
 
 interface SimilarCultivarsCardProps {
   cultivar: Cultivar;

@@ -50,7 +50,7 @@ test('captures the filter sheet', async ({ page }) => {
   await captureScreen(page, 'library-hottest');
 
   await pressControl(page, 'Filter and sort');
-  await pressControl(page, 'Days to maturity', 'radio');
+  await pressControl(page, 'Earliest', 'radio');
   await pressControl(page, /^C\. baccatum/, 'radio');
   await pressControl(page, 'Done');
   await expect(
