@@ -5,6 +5,7 @@ export interface FileReadHandle {
 }
 
 export interface FileWriteHandle {
+  /** The caller may reuse `bytes` after the promise resolves. */
   writeBytes(bytes: Uint8Array): Promise<void>;
   close(): Promise<void>;
 }

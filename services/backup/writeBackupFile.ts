@@ -1,6 +1,8 @@
 import type { FileSystem, FileWriteHandle } from '@/adapters/fileSystem';
 import type { BackupHeader } from './writeChecks';
 
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
 interface BackupSource {
   header: BackupHeader;
   photoDirectoryUri: string;
@@ -14,11 +16,15 @@ async function writeJson(
   { header, photoDirectoryUri, onProgress }: BackupSource
 ): Promise<number> {
   const encoder = new TextEncoder();
+  // Reusing one buffer avoids a large allocation for each photo.
+  let buffer = new Uint8Array();
   let byteCount = 0;
   function writeText(text: string): Promise<void> {
-    const bytes = encoder.encode(text);
-    byteCount += bytes.length;
-    return handle.writeBytes(bytes);
+    const maxByteCount = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    if (buffer.length < maxByteCount) buffer = new Uint8Array(maxByteCount);
+    const { written } = encoder.encodeInto(text, buffer);
+    byteCount += written;
+    return handle.writeBytes(buffer.subarray(0, written));
   }
 
   const unclosedHeaderJson = JSON.stringify(header).slice(0, -1);
