@@ -7,7 +7,6 @@ import {
 } from '@/domain/backup';
 import type { JournalRecords, RecordCounts } from '@/domain/journal';
 import type { Photo } from '@/domain/photo';
-import { BackupExistsError } from './backup/backupErrors';
 import { BACKUP_SCHEMA_VERSION } from './backup/backupMigrations';
 import {
   createProgressReporter,
@@ -27,6 +26,7 @@ import { assertFreeSpace } from './freeSpace';
 import { selectJournalRecords } from './journal.service';
 import type { PhotoStorageService } from './photoStorage.service';
 import type { PreferencesService } from './preferences.service';
+import { saveToPickedDirectory } from './saveToPickedDirectory';
 
 const JSON_FILE_TYPE: FileType = {
   mimeType: 'application/json',
@@ -78,19 +78,12 @@ export class BackupService {
     return true;
   }
 
-  /** Copies `file` to a directory that the grower picks. Returns false on cancel. */
+  /** Returns false when the directory picker is cancelled. */
   async saveBackup(file: BackupFile): Promise<boolean> {
-    const directory = await this.adapters.documentPicker.pickDirectory();
-    if (directory === null) return false;
-    try {
-      await directory.addFile(file.uri);
-    } catch (error) {
-      throw String(error).includes('already exists')
-        ? new BackupExistsError(file.name, { cause: error })
-        : classifyNativeError(error);
-    }
-    await this.markBackupSaved(file);
-    return true;
+    const { documentPicker } = this.adapters;
+    const isSaved = await saveToPickedDirectory(documentPicker, file.uri);
+    if (isSaved) await this.markBackupSaved(file);
+    return isSaved;
   }
 
   /** Records that a copy of `file` left the app. */

@@ -3,6 +3,7 @@ import { describeBackupError } from './backup/describeBackupError';
 import {
   DatabaseLockedError,
   DatabaseVersionError,
+  FileExistsError,
   InvalidInputError,
   RecordNotFoundError,
   StorageFullError,
@@ -34,6 +35,12 @@ export function describeError(error: unknown): ErrorDescription {
         error.requiredByteCount === null
           ? 'Free up some space on this phone, then try again.'
           : `This needs ${formatByteCount(error.requiredByteCount)} of free space. Free some up, then try again.`,
+    };
+  }
+  if (error instanceof FileExistsError) {
+    return {
+      title: 'That folder has a file with this name',
+      detail: 'Nothing was replaced. Choose another folder.',
     };
   }
   if (error instanceof DatabaseLockedError) {

@@ -30,6 +30,12 @@ export class StorageFullError extends Error {
   }
 }
 
+export class FileExistsError extends Error {
+  constructor(fileUri: string, options?: ErrorOptions) {
+    super(`the destination has a file with the name of ${fileUri}`, options);
+  }
+}
+
 export class DatabaseLockedError extends Error {
   constructor(options?: ErrorOptions) {
     super('database stayed locked for longer than busy_timeout', options);

@@ -3,7 +3,6 @@ import { Notice } from '@/components/feedback/Notice';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { SheetBody } from '@/components/layout/SheetBody';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatBackupContents } from '@/domain/backup';
 import { useExportBackup } from '@/hooks/useExportBackup';
@@ -68,17 +67,14 @@ export function BackupReadySheet({
             message={describeOmittedPhotos(file.omittedPhotoCount)}
           />
         )}
-        <Card>
-          <ListRow
-            icon="archive"
-            tone="green"
-            title={formatBackupContents(file.counts)}
-            subtitle={joinWithDots([
-              file.name,
-              formatByteCount(file.byteCount),
-            ])}
-          />
-        </Card>
+
+        <ListRow
+          icon="archive"
+          tone="green"
+          title={formatBackupContents(file.counts)}
+          subtitle={joinWithDots([file.name, formatByteCount(file.byteCount)])}
+        />
+
         <Notice
           tone="navy"
           message="Keep a copy away from this phone, in case it’s lost. Anyone with the file can see your notes and photos."

@@ -53,9 +53,3 @@ export class InvalidJournalError extends Error {
     super(`journal fails validation: ${damage.message}`);
   }
 }
-
-export class BackupExistsError extends Error {
-  constructor(fileName: string, options?: ErrorOptions) {
-    super(`the picked directory already contains ${fileName}`, options);
-  }
-}

@@ -3,7 +3,6 @@ import { formatByteCount, formatNumber } from '@/utils/numberFormat';
 import type { ErrorDescription } from '../describeError';
 import {
   BackupDamagedError,
-  BackupExistsError,
   BackupReadError,
   BackupTooLargeError,
   BackupVersionError,
@@ -34,7 +33,7 @@ function describeDamage({ kind, path }: BackupDamagedError): string {
     case 'invalidEncoding':
       return 'The file isn’t a backup, or is no longer saved as UTF-8 text.';
     case 'invalidJson':
-      return 'The file is cut short, or isn’t a backup.';
+      return 'The file is cut short, has been edited, or isn’t a backup.';
     case 'wrongFormat':
       return 'The file isn’t a Ristra backup.';
     case 'invalidField':
@@ -90,12 +89,6 @@ export function describeBackupError(error: unknown): ErrorDescription | null {
     return {
       title: 'Backup couldn’t be made',
       detail: describeDamage(error.damage),
-    };
-  }
-  if (error instanceof BackupExistsError) {
-    return {
-      title: 'That folder has a backup with this name',
-      detail: 'Choose another folder.',
     };
   }
   return null;

@@ -1,9 +1,9 @@
 import type { PickedDocument } from '@/adapters/documents';
 import type { FileSystem } from '@/adapters/fileSystem';
 import type { Backup } from '@/domain/backup';
+import { isJpegPayload } from '../jpeg';
 import { BackupDamagedError } from './backupErrors';
 import { importDocument } from './importDocument';
-import { isJpegPayload } from './jpegPayload';
 import { parseBackup } from './parseBackup';
 import type { ReportProgress } from './progress';
 import { readBackupFile } from './readBackupFile';

@@ -1,11 +1,11 @@
 import type { FileSystem } from '@/adapters/fileSystem';
 import { MAX_BACKUP_PART_LENGTHS, type Backup } from '@/domain/backup';
+import { getBase64Length, isJpegFile } from '../jpeg';
 import {
   assertPartLength,
   BackupDamagedError,
   InvalidJournalError,
 } from './backupErrors';
-import { getBase64Length, isJpegFile } from './jpegPayload';
 import { parseBackup } from './parseBackup';
 
 const PLACEHOLDER_MD5 = '0'.repeat(32);

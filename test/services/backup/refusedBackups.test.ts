@@ -42,7 +42,10 @@ it.each([
   ['a trailing comma', '{"photos":[],}'],
   ['a line break inside a payload', '{"base64":"/9j/\n/9k="}'],
 ])('refuses %s as not JSON', (_, content) =>
-  expectDamage('The file is cut short, or isn’t a backup.', content)
+  expectDamage(
+    'The file is cut short, has been edited, or isn’t a backup.',
+    content
+  )
 );
 
 it.each(['latin1', 'utf16le'])('refuses %s text', encoding =>

@@ -52,6 +52,8 @@ it('refuses every truncation without changing the journal', async () => {
     details.add(description?.detail);
   }
 
-  expect([...details]).toEqual(['The file is cut short, or isn’t a backup.']);
+  expect([...details]).toEqual([
+    'The file is cut short, has been edited, or isn’t a backup.',
+  ]);
   expect(await readJournalState(journal)).toEqual(initialState);
 });

@@ -57,7 +57,7 @@ describe('lastBackupAt', () => {
 });
 
 it.each([
-  ['Destination already exists', 'That folder has a backup with this name'],
+  ['Destination already exists', 'That folder has a file with this name'],
   ['write failed: ENOSPC', 'Not enough storage'],
 ])('describes the copy error "%s"', async (message, title) => {
   rejectCopyWith(message);
