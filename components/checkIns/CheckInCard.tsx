@@ -47,8 +47,8 @@ export function CheckInCard({
       >
         <RecordHeading title={title} date={date} />
         <TagRow>
-          {tags.map(tag => (
-            <Tag key={tag.icon} {...tag} />
+          {tags.map((tag, index) => (
+            <Tag key={index} {...tag} />
           ))}
         </TagRow>
         {notes !== '' && <AppText>{notes}</AppText>}

@@ -14,7 +14,7 @@ import { toggleItem } from '@/utils/collections';
 
 const ALL_TAGS = PESTS.map(pest => pest.tag);
 // `PESTS` lists the most common pests first.
-const COMMON_TAGS = ALL_TAGS.slice(0, 3);
+const COMMON_TAGS = ALL_TAGS.slice(0, 5);
 
 export function PestSection(): ReactNode {
   const navigation = useNavigation();
@@ -54,7 +54,11 @@ export function PestSection(): ReactNode {
           />
         ))}
         {!isExpanded && (
-          <Chip label="More" onPress={() => setIsExpanded(true)} />
+          <Chip
+            label="More"
+            trailingIcon="chevron-down"
+            onPress={() => setIsExpanded(true)}
+          />
         )}
       </ChipRow>
       <FormTextField

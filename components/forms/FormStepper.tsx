@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import {
   useController,
   type Control,
@@ -9,10 +9,11 @@ import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useStyles, useTheme, type Theme } from '@/theme/ThemeProvider';
 import { MIN_TOUCH_SIZE, RADIUS } from '@/theme/tokens';
 import { FONT_FAMILY, MAX_FONT_SCALE } from '@/theme/typography';
+import { NO_VALUE } from '@/utils/numberFormat';
 import { parseNumberInput } from '@/utils/numberInput';
 import { IconButton } from '../ui/IconButton';
 
-const INPUT_WIDTH = 52;
+const INPUT_WIDTH = 48;
 
 interface FormStepperProps<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
@@ -46,6 +47,7 @@ export function FormStepper<Values extends FieldValues, Output>({
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
   const count = parseCount(value);
   const isAtMinimum = count !== null && count <= minimum;
 
@@ -68,7 +70,9 @@ export function FormStepper<Values extends FieldValues, Output>({
         aria-label={label}
         value={value}
         onChangeText={onChange}
-        placeholder="—"
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        placeholder={isFocused ? undefined : NO_VALUE}
         placeholderTextColor={colors.text.caption}
         inputMode="numeric"
         returnKeyType="done"
@@ -78,6 +82,7 @@ export function FormStepper<Values extends FieldValues, Output>({
         style={[
           styles.input,
           { width: INPUT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) },
+          isFocused && styles.focusedInput,
           fieldState.invalid && styles.invalidInput,
         ]}
       />
@@ -94,16 +99,22 @@ export function FormStepper<Values extends FieldValues, Output>({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    stepper: { flexDirection: 'row', alignItems: 'center' },
+    stepper: { flexDirection: 'row', alignItems: 'center', gap: 2 },
     input: {
       minWidth: MIN_TOUCH_SIZE,
       minHeight: MIN_TOUCH_SIZE,
       padding: 0,
+      borderWidth: 1,
+      borderColor: 'transparent',
       borderRadius: RADIUS.control,
       color: colors.text.title,
       fontFamily: FONT_FAMILY.bold,
-      fontSize: 17,
+      fontSize: 16,
       textAlign: 'center',
+      // The border shows the focus.
+      outlineStyle: 'solid',
+      outlineWidth: 0,
     },
-    invalidInput: { color: colors.tone.red.text },
+    focusedInput: { borderColor: colors.primary.main },
+    invalidInput: { borderColor: colors.danger.main },
   });

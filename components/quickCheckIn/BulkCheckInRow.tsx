@@ -13,28 +13,15 @@ import {
   type CareSource,
   type ExclusionReason,
 } from '@/domain/quickCheckIn';
-import { useTheme } from '@/theme/ThemeProvider';
+import { useStyles, useTheme, type Theme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
-import { formatRecentDate, type IsoDate } from '@/utils/isoDate';
+import { formatRecentDate } from '@/utils/isoDate';
 import { joinWithCommas, joinWithDots } from '@/utils/text';
 
 const EXCLUSION_TEXTS: Record<ExclusionReason, string> = {
   notStarted: 'Left out: not started yet',
   nothingToRepeat: 'Left out: no care to repeat',
 };
-
-function describePlant(
-  plant: PlantSummary,
-  careSource: CareSource,
-  today: IsoDate
-): string {
-  const { lastCare, location } = plant;
-  return joinWithDots(
-    careSource === 'lastCare' && lastCare
-      ? [formatCare(lastCare), formatRecentDate(lastCare.date, today)]
-      : [getCultivarName(plant), location]
-  );
-}
 
 interface BulkCheckInRowProps {
   plant: PlantSummary;
@@ -51,9 +38,15 @@ export function BulkCheckInRow({
   onPress,
 }: BulkCheckInRowProps): ReactNode {
   const { colors } = useTheme();
+  const styles = useStyles(createStyles);
   const today = useToday();
   const exclusionReason = findExclusionReason(plant, careSource, today);
-  const description = describePlant(plant, careSource, today);
+  const repeatedCare = careSource === 'lastCare' ? plant.lastCare : null;
+  const dateText =
+    repeatedCare && `as on ${formatRecentDate(repeatedCare.date, today)}`;
+  const description = repeatedCare
+    ? formatCare(repeatedCare)
+    : joinWithDots([getCultivarName(plant), plant.location]);
   const warning = exclusionReason
     ? EXCLUSION_TEXTS[exclusionReason]
     : isLastCheckInThisWeek(plant, today) && 'Already checked in this week';
@@ -62,7 +55,10 @@ export function BulkCheckInRow({
     <>
       <PlantThumbnail plant={plant} size={48} />
       <View style={styles.text}>
-        <AppText variant="rowTitle">{plant.nickname}</AppText>
+        <View style={styles.heading}>
+          <AppText variant="rowTitle">{plant.nickname}</AppText>
+          {dateText && <AppText variant="caption">{dateText}</AppText>}
+        </View>
         <AppText variant="caption">{description}</AppText>
         {warning && (
           <AppText variant="captionStrong" color={colors.tone.amber.text}>
@@ -83,7 +79,7 @@ export function BulkCheckInRow({
   return (
     <Touchable
       role="checkbox"
-      label={joinWithCommas([plant.nickname, description, warning])}
+      label={joinWithCommas([plant.nickname, description, dateText, warning])}
       aria-checked={isChecked}
       onPress={onPress}
       style={styles.row}
@@ -94,12 +90,21 @@ export function BulkCheckInRow({
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: 6,
-  },
-  text: { flex: 1 },
-});
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.md,
+      paddingVertical: SPACING.sm,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border.default,
+    },
+    text: { flex: 1 },
+    heading: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'baseline',
+      columnGap: SPACING.sm,
+    },
+  });

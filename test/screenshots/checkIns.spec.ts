@@ -67,6 +67,20 @@ test('captures a second check-in in one week', async ({ page }) => {
   await captureScreen(page, 'check-ins-first-count');
 });
 
+test('captures the chart with a week that has no count', async ({ page }) => {
+  await openPreview(page);
+  await openPlant(page);
+  await scrollDown(page, 600);
+  await pressControl(page, /^Week 28, /);
+  await enterText(page, 'Fruit set', '');
+  await enterText(page, 'Ripening', '');
+  await pressControl(page, 'Aphids', 'checkbox');
+  await enterText(page, 'Pest notes', 'Only a few, caught early.');
+  await pressControl(page, 'Save check-in');
+  await scrollToChart(page);
+  await captureScreen(page, 'check-ins-chart-gap');
+});
+
 test('captures a plant without check-ins', async ({ page }) => {
   await openPreview(page);
   await openPlant(page, 'Market seed');

@@ -47,7 +47,9 @@ it('shows the last care in each row', async () => {
   await openSheetWithDuePlants(2);
 
   expect(
-    screen.getByRole('checkbox', { name: 'Reaper 2, 200 ml · Not fed · 1 Aug' })
+    screen.getByRole('checkbox', {
+      name: 'Reaper 2, 200 ml · Not fed, as on 1 Aug',
+    })
   ).toBeChecked();
 });
 
@@ -162,5 +164,35 @@ describe('a plant with nothing to repeat', () => {
       { nickname: 'Sunny' },
       { nickname: 'Reaper 1' },
     ]);
+  });
+});
+
+describe('a selection', () => {
+  beforeEach(async () => {
+    await journal.addCheckIn(await journal.addPlant(), { date: '2026-08-14' });
+    await journal.addPlant({ nickname: 'Sunny', startDate: '2026-08-16' });
+    await renderApp(journal.adapters);
+    await userEvent.longPress(
+      screen.getByRole('button', { name: /^Big Red, / })
+    );
+    await pressControl('Select all');
+    await pressControl('Check in');
+  });
+
+  it('names a plant that has not started', () => {
+    expect(
+      screen.getByText('Left out, not started yet: Sunny.')
+    ).toBeOnTheScreen();
+  });
+
+  it('saves without the plant that has not started', async () => {
+    await pressControl('Same for all', 'radio');
+    await pressControl('Save 1 check-in');
+
+    expect(await readTodaysWatering()).toMatchObject([{ nickname: 'Big Red' }]);
+  });
+
+  it('marks a plant that has a check-in this week', () => {
+    expect(screen.getByText('Already checked in this week')).toBeOnTheScreen();
   });
 });

@@ -102,6 +102,16 @@ describe('a first check-in', () => {
     expect(screen.getAllByRole('checkbox')).toHaveLength(17);
   });
 
+  it('keeps the typed text during a visit to the pest guide', async () => {
+    await enterText('Pest notes', 'Fine webs');
+    await pressControl('Pest guide');
+    expect(screen.getByText('Leaf miners')).toBeOnTheScreen();
+
+    await pressControl('Back');
+
+    expect(screen.getByLabelText('Pest notes')).toHaveDisplayValue('Fine webs');
+  });
+
   it('dates a stage change as the check-in', async () => {
     await pressControl(/^Date: /);
     await pressControl('Yesterday');

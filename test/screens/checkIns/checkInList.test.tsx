@@ -1,5 +1,6 @@
-import { screen, within } from '@testing-library/react-native';
-import { openPlant, renderApp } from '@/test/support/renderApp';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Circle } from 'react-native-svg';
+import { openPlant, pressControl, renderApp } from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 
 async function openCheckIns(checkInOverrides) {
@@ -37,6 +38,15 @@ describe('a check-in card', () => {
     expect(within(button).queryByRole('link')).toBeNull();
   });
 
+  it('opens the article of a pest tag', async () => {
+    await openCheckIns([{ pestTags: ['spider-mites'] }]);
+    await pressControl('Spider mites', 'link');
+
+    expect(
+      screen.getByRole('heading', { name: 'Spider mites' })
+    ).toBeOnTheScreen();
+  });
+
   it('shows an unknown pest tag as plain text', async () => {
     await openCheckIns([{ pestTags: ['vine-weevil'] }]);
 
@@ -50,6 +60,15 @@ describe('the growth chart', () => {
     await openCheckIns([{ watered: true }]);
 
     expect(screen.queryByText('Growth by week')).toBeNull();
+  });
+
+  it('draws a marker for a lone count', async () => {
+    await openCheckIns([{ flowersOpen: 4 }]);
+    const chart = screen.getByRole('img', { name: /^Flowers open/ });
+
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 300 } } });
+
+    expect(chart.findAllByType(Circle)).toHaveLength(1);
   });
 
   it('has a text alternative', async () => {

@@ -116,3 +116,12 @@ it('points out a plant with nothing to repeat', async () => {
     )
   ).toBeOnTheScreen();
 });
+
+it('disables Save for a plant that starts tomorrow', async () => {
+  await journal.addPlant({ startDate: '2026-08-16' });
+  await renderApp(journal.adapters);
+  await pressControl('Check in Big Red');
+
+  expect(screen.getByText(/^Big Red starts on 16 Aug/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save check-in' })).toBeDisabled();
+});
