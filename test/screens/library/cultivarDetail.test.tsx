@@ -62,6 +62,12 @@ describe('navigation', () => {
     ).toBeVisible();
   });
 
+  it('opens the Scoville guides', async () => {
+    await pressControl('About Scoville');
+
+    expect(screen.getByRole('heading', { name: 'Scoville' })).toBeVisible();
+  });
+
   it('starts a plant of the cultivar', async () => {
     await pressControl('Start a plant');
     await pressControl('Save plant');
