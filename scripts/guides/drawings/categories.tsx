@@ -47,7 +47,7 @@ export function Pests(): ReactNode {
   );
   return (
     <>
-      <Pod x={268} y={76} rotation={10} scale={0.8} />
+      <Pod x={322} y={84} rotation={58} scale={0.54} />
       <Leaf x={166} y={340} rotation={-16} scale={1.06} holes={holes} />
       <Magnifier x={270}>
         <FleaBeetle rotation={28} />

@@ -69,7 +69,7 @@ export function SlugsAndSnails(): ReactNode {
         <Line d={trail} color={GLASS.base} width={15} opacity={0.65} />
         <Line d={trail} color={WHITE} width={3} opacity={0.9} />
       </Leaf>
-      <Snail x={284} y={350} rotation={10} scale={1.02} />
+      <Snail x={292} y={338} rotation={26} scale={0.86} scaleX={-1} />
     </>
   );
 }

@@ -51,23 +51,35 @@ function TwistedLeaf(transform: Transform): ReactNode {
   return (
     <Group {...transform}>
       <Shape
-        d="M8-80C0-98 8-108 10-120C16-140 40-146 58-136C42-132 42-120 36-110C34-94 20-92 8-80Z"
+        d="M0 0C-4-12-18-16-16-30C-24-42-12-48-14-60C-14-74 0-74 0-88C-2-100 2-106 2-116C6-136 26-146 40-136C24-128 32-114 26-104C32-90 20-82 20-70C20-56 10-52 12-40C16-24 4-14 0 0Z"
         palette={BRONZED_LEAF}
         shade={3}
       >
-        <Line d="M8-80Q20-128 50-137" color={BRONZED_LEAF.dark} width={1.5} />
-      </Shape>
-      <Shape
-        d="M0 0C-6-12-20-14-19-28C-26-40-16-46-16-56C-12-72 2-72 12-88C12-74 22-68 17-54C22-42 12-36 14-26C14-14 4-10 0 0Z"
-        palette={YOUNG_LEAF}
-      >
+        <ellipse
+          cx={-4}
+          cy={-20}
+          rx={30}
+          ry={62}
+          fill={YOUNG_LEAF.base}
+          opacity={0.55}
+        />
         <Line
-          d="M-2-16Q-10-18-17-28M-2-32Q-10-36-16-46M0-48L-8-62M-2-22L12-32M-1-40L15-50M3-56L14-66"
+          d="M-2-16L-15-30M-2-36L-13-54M4-62L0-84M-2-24L11-38M0-48L18-66M10-82L26-98"
           color={DARK_LEAF.base}
           width={2}
+          opacity={0.7}
         />
-        <Line d="M0 0Q-6-46 11-84" color={LIME.light} width={2.5} />
+        <Line
+          d="M0 0C-4-30-4-44 6-68S10-116 24-134"
+          color={LIME.light}
+          width={2.5}
+        />
       </Shape>
+      <Shape
+        d="M22-139C44-148 58-124 44-100C44-116 34-130 22-139Z"
+        palette={BROWN}
+        shade={2}
+      />
     </Group>
   );
 }
@@ -96,7 +108,7 @@ export function BroadMites(): ReactNode {
         palette={YOUNG_LEAF}
       >
         <Shape
-          d="M-80 20H80V96Q50 128 26 106Q0 140-24 108Q-52 122-80 90Z"
+          d="M-80-10H80V96Q50 128 26 106Q0 140-24 108Q-52 122-80 90Z"
           palette={BROWN}
         >
           <Scatter area={{ x: 0, y: 66, radiusX: 66, radiusY: 44 }} count={26}>
