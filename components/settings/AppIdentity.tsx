@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import appIcon from '@/assets/brand/welcome.webp';
+import appIcon from '@/assets/brand/icon.png';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { useAdapters } from '@/contexts/ServicesContext';
