@@ -11,7 +11,7 @@ export function useShareExportedFile(): CsvExportService['shareFile'] {
   return file => csvExport.shareFile(file);
 }
 
-export function useSaveExportedFile(): CsvExportService['saveToDirectory'] {
+export function useSaveExportedFile(): CsvExportService['saveFile'] {
   const { csvExport } = useServices();
-  return file => csvExport.saveToDirectory(file);
+  return file => csvExport.saveFile(file);
 }

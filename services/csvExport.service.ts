@@ -9,6 +9,7 @@ import type { Database } from './database/database';
 import { classifyNativeError, RecordNotFoundError } from './errors';
 import { prepareExportDirectory } from './exportDirectory';
 import { selectJournalRecords } from './journal.service';
+import { saveToDirectory, type SaveResult } from './saveToDirectory';
 
 const CSV_FILE_TYPE: FileType = {
   mimeType: 'text/csv',
@@ -74,16 +75,8 @@ export class CsvExportService {
     return this.adapters.sharing.shareFile(file.uri, file.fileType);
   }
 
-  /** Returns false when the directory picker is cancelled. */
-  async saveToDirectory(file: ExportedFile): Promise<boolean> {
-    const directory = await this.adapters.documentPicker.pickDirectory();
-    if (!directory) return false;
-    try {
-      await directory.addFile(file.uri);
-      return true;
-    } catch (error) {
-      throw classifyNativeError(error);
-    }
+  saveFile(file: ExportedFile): Promise<SaveResult> {
+    return saveToDirectory(this.adapters.documentPicker, file.uri);
   }
 
   private async writeExport(
@@ -108,8 +101,7 @@ export class CsvExportService {
     }
 
     const archiveUri = directoryUri + archiveName;
-    // Level 0 stores the entries. Deflate is a per-byte JavaScript loop, which
-    // blocks Hermes for seconds on a large journal.
+    // Level 0 skips deflate, a per-byte JavaScript loop, as Hermes has no JIT.
     await this.writeFile(archiveUri, zipSync(bytesByName, { level: 0 }));
     return {
       archive: { name: archiveName, uri: archiveUri, fileType: ZIP_FILE_TYPE },

@@ -6,7 +6,7 @@ import { TouchableListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { getCultivarName, type PlantSummary } from '@/domain/plant';
 import { joinWithDots } from '@/utils/text';
-import { ExportCountsCard } from './ExportCountsCard';
+import { ExportCounts } from './ExportCounts';
 import { PlantPickerSheet } from './PlantPickerSheet';
 
 interface ExportScopeFormProps {
@@ -64,7 +64,7 @@ export function ExportScopeForm({
         trailing={<SelectionMark isSelected={isOnePlant} />}
         onPress={() => setIsPickerOpen(true)}
       />
-      <ExportCountsCard plantId={plantId} />
+      <ExportCounts plantId={plantId} />
       <AppText variant="caption">
         Four CSV files in one ZIP, with weights in grams. Photos are listed but
         not included: a backup keeps those.

@@ -35,12 +35,16 @@ export function ExportedFiles({
   const saveFile = useSaveExportedFile();
   const [shareFile] = useAction(useShareExportedFile());
   const [saveArchive, isSaving] = useAction(async () => {
-    if (await saveFile(archive))
+    const result = await saveFile(archive);
+    if (result === 'saved')
+      showToast({ status: 'success', title: 'ZIP saved' });
+    if (result === 'nameExists') {
       showToast({
-        status: 'success',
-        title: 'ZIP saved',
-        detail: archive.name,
+        status: 'warning',
+        title: 'That folder has a ZIP with this name',
+        detail: 'Choose another folder.',
       });
+    }
   });
 
   return (
@@ -56,7 +60,7 @@ export function ExportedFiles({
           )}
           <Button
             label="Save to a folder"
-            icon="folder-outline"
+            icon="folder-open"
             variant={isSharingAvailable ? 'secondary' : 'primary'}
             isBusy={isSaving}
             onPress={saveArchive}
@@ -78,6 +82,7 @@ export function ExportedFiles({
               <IconButton
                 icon="share-outline"
                 label={`Share ${file.name}`}
+                variant="secondary"
                 onPress={() => shareFile(file)}
               />
             )

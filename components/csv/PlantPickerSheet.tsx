@@ -8,13 +8,10 @@ import { PlantThumbnail } from '@/components/plants/PlantThumbnail';
 import { TouchableListRow } from '@/components/ui/ListRow';
 import { SelectionMark } from '@/components/ui/SelectionMark';
 import { getCultivarName, type PlantSummary } from '@/domain/plant';
+import { searchPlants } from '@/domain/plantFilters';
+import { sortPlants } from '@/domain/plantSort';
 import { SPACING } from '@/theme/tokens';
-import {
-  compareNames,
-  createSearchMatcher,
-  foldText,
-  joinWithDots,
-} from '@/utils/text';
+import { joinWithDots } from '@/utils/text';
 
 interface PlantPickerProps {
   plants: PlantSummary[];
@@ -46,20 +43,7 @@ function PlantPicker({
   onClose,
 }: PlantPickerProps): ReactNode {
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(
-    () =>
-      [...plants]
-        .sort((first, second) => compareNames(first.nickname, second.nickname))
-        .map(plant => ({
-          plant,
-          foldedText: foldText(
-            `${plant.nickname} ${formatPlantSubtitle(plant)}`
-          ),
-        })),
-    [plants]
-  );
-  const isMatch = createSearchMatcher(query);
-  const matches = searchIndex.filter(entry => isMatch(entry.foldedText));
+  const sortedPlants = useMemo(() => sortPlants(plants, 'name'), [plants]);
 
   return (
     <>
@@ -71,8 +55,8 @@ function PlantPicker({
         />
       </View>
       <FlashList
-        data={matches}
-        keyExtractor={({ plant }) => plant.id}
+        data={searchPlants(sortedPlants, query)}
+        keyExtractor={plant => plant.id}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
@@ -83,7 +67,7 @@ function PlantPicker({
             onClear={() => setQuery('')}
           />
         }
-        renderItem={({ item: { plant } }) => (
+        renderItem={({ item: plant }) => (
           <View style={styles.row}>
             <TouchableListRow
               role="radio"

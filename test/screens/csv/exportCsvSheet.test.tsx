@@ -172,6 +172,18 @@ describe('an export', () => {
     ]);
   });
 
+  it('says when the directory already has the file name', async () => {
+    adapters.documentPicker.pickDirectory = async () => ({
+      addFile: () => Promise.reject(new Error('Destination already exists')),
+    });
+    await pressControl('Export');
+    await pressControl('Save to a folder');
+
+    expect(
+      screen.getByText('That folder has a ZIP with this name')
+    ).toBeOnTheScreen();
+  });
+
   it('reports no success when the directory picker is cancelled', async () => {
     adapters.documentPicker.pickDirectory = async () => null;
     await pressControl('Export');

@@ -1,16 +1,19 @@
 import type { ReactNode } from 'react';
-import { Card } from '@/components/ui/Card';
+import { StyleSheet, View } from 'react-native';
 import { FactRow } from '@/components/ui/FactRow';
 import type { RecordCounts } from '@/domain/journal';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
+import { useStyles, type Theme } from '@/theme/ThemeProvider';
+import { SPACING } from '@/theme/tokens';
 import { formatNumber, NO_VALUE } from '@/utils/numberFormat';
 
 /** Counts the records of the plant with `plantId`, or without it all records. */
-export function ExportCountsCard({
+export function ExportCounts({
   plantId,
 }: {
   plantId: string | undefined;
 }): ReactNode {
+  const styles = useStyles(createStyles);
   const { data: counts } = useRecordCounts(plantId);
 
   function formatRecordCount(recordKind: keyof RecordCounts): string {
@@ -18,7 +21,7 @@ export function ExportCountsCard({
   }
 
   return (
-    <Card>
+    <View style={styles.container}>
       <FactRow
         facts={[
           { label: 'Plants', value: formatRecordCount('plants') },
@@ -27,6 +30,15 @@ export function ExportCountsCard({
           { label: 'Photos', value: formatRecordCount('photos') },
         ]}
       />
-    </Card>
+    </View>
   );
 }
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    container: {
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.border.default,
+    },
+  });
