@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { ChoiceChips } from '@/components/forms/ChoiceChips';
 import { Field } from '@/components/forms/Field';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { LocationField } from '@/components/plants/LocationField';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { MEDIUMS } from '@/domain/plant';
+import { SPACING } from '@/theme/tokens';
 import { capitalizeText } from '@/utils/text';
 import type { PlantFormControl } from './plantFormControl';
 
@@ -22,7 +24,7 @@ export function GrowingSection({
 
   return (
     <SectionCard title="Where it grows" icon="home-outline">
-      <Field label="Medium">
+      <Field label="Medium" style={styles.mediumField}>
         <ChoiceChips
           options={MEDIUMS}
           value={mediumField.value}
@@ -48,3 +50,8 @@ export function GrowingSection({
     </SectionCard>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fits the five chips on one line of a 390 pt screen.
+  mediumField: { marginRight: -SPACING.sm },
+});

@@ -16,8 +16,8 @@ import type { PlantFormControl } from './plantFormControl';
 function formatBatchPreview(nickname: string, batch: string[]): string {
   const rangeText = `“${batch[0]}” ${batch.length === 2 ? 'and' : 'to'} “${batch.at(-1)}”`;
   return batch.every(name => name.startsWith(nickname))
-    ? `Adds ${rangeText}.`
-    : `Adds ${rangeText}, shortened to fit ${NICKNAME_MAX_LENGTH} characters.`;
+    ? `They’ll be named ${rangeText}.`
+    : `They’ll be named ${rangeText}, shortened to fit ${NICKNAME_MAX_LENGTH} characters.`;
 }
 
 interface NameSectionProps {

@@ -7,24 +7,24 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { GetDueStatus } from '@/domain/dueStatus';
 import type { PlantSummary } from '@/domain/plant';
 import { useTheme } from '@/theme/ThemeProvider';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/tokens';
 import { groupBy } from '@/utils/collections';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
 
+const BANNER_PADDING = 13;
 const MIN_TEXT_WIDTH = 130;
 
 interface DueBannerProps {
   plants: readonly PlantSummary[];
   getDueStatus: GetDueStatus;
-  isDisabled: boolean;
-  onCheckIn: (plants: readonly PlantSummary[]) => void;
+  /** Without it the banner has no button. */
+  onCheckIn?: (plants: readonly PlantSummary[]) => void;
 }
 
 /** Renders nothing when every plant is exempt from check-ins. */
 export const DueBanner = memo(function DueBanner({
   plants,
   getDueStatus,
-  isDisabled,
   onCheckIn,
 }: DueBannerProps): ReactNode {
   const { banner } = useTheme().colors;
@@ -61,24 +61,28 @@ export const DueBanner = memo(function DueBanner({
           {progressText}
         </AppText>
       </View>
-      <Button
-        isCompact
-        label="Check in all"
-        variant="accent"
-        isDisabled={isDisabled}
-        onPress={() => onCheckIn(duePlants)}
-      />
+      {onCheckIn && (
+        <Button
+          isCompact
+          label="Check in all"
+          variant="accent"
+          onPress={() => onCheckIn(duePlants)}
+        />
+      )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   banner: {
+    // Keeps the cards in position when a long press removes the button.
+    minHeight: MIN_TOUCH_SIZE + 2 * BANNER_PADDING,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: SPACING.xs,
-    padding: 13,
+    padding: BANNER_PADDING,
     borderRadius: RADIUS.card,
   },
   completeCard: { paddingVertical: SPACING.md },

@@ -5,14 +5,40 @@ import { Button } from '@/components/ui/Button';
 import { DEFAULT_PLANT_FILTERS } from '@/domain/plantFilters';
 import type { PlantFilterState } from './usePlantFilters';
 
+const NONE_DUE_PROPS = {
+  icon: 'water',
+  tone: 'green',
+  title: 'None of these plants is due',
+  message: 'A plant is due again a week after its last check-in.',
+} as const;
+const EMPTY_STAGE_PROPS = {
+  icon: 'leaf',
+  title: 'None at this stage',
+  message: 'Choose another stage, or show them all.',
+} as const;
+
 /** Says why a journal that has plants shows none. */
 export function NoVisiblePlantsState({
   filterState,
 }: {
   filterState: PlantFilterState;
 }): ReactNode {
-  const { filters, plantsInScope, updateFilters, clearFilters } = filterState;
+  const { filters, plantsInScope, plantsByGroup, updateFilters, clearFilters } =
+    filterState;
 
+  if (plantsByGroup.get('all')?.length) {
+    return (
+      <EmptyState
+        {...(filters.group === 'due' ? NONE_DUE_PROPS : EMPTY_STAGE_PROPS)}
+      >
+        <Button
+          label="Show all"
+          variant="secondary"
+          onPress={() => updateFilters({ group: 'all' })}
+        />
+      </EmptyState>
+    );
+  }
   if (plantsInScope.length > 0)
     return <NoMatchesState title="No plants match" onClear={clearFilters} />;
   if (filters.archived) {

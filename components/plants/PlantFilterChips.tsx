@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ScrollingChipRow } from '@/components/ui/ChipRow';
 import { formatNumber } from '@/utils/numberFormat';
@@ -29,13 +30,16 @@ export function PlantFilterChips({
         />
       )}
       {filters.location !== null && (
-        <Chip
-          role="checkbox"
-          isSelected
-          label={filters.location}
-          trailingIcon="close"
-          onPress={() => updateFilters({ location: null })}
-        />
+        <View style={styles.locationChip}>
+          {' '}
+          <Chip
+            role="checkbox"
+            isSelected
+            label={filters.location}
+            trailingIcon="close"
+            onPress={() => updateFilters({ location: null })}
+          />
+        </View>
       )}
       {shownGroups.map(([group, plants]) => (
         <Chip
@@ -49,3 +53,5 @@ export function PlantFilterChips({
     </ScrollingChipRow>
   );
 }
+
+const styles = StyleSheet.create({ locationChip: { maxWidth: 180 } });

@@ -73,13 +73,17 @@ export function PlantList({
         getDueStatus={getDueStatus}
         header={
           <>
-            <DueBanner
-              plants={plantsInScope}
-              getDueStatus={getDueStatus}
-              isDisabled={selectedIds !== null}
-              onCheckIn={setCheckInPlants}
-            />
-            <BackupReminder plants={plants} />
+            {/* A search needs this space for its results above the keyboard. */}
+            {filters.query === '' && (
+              <>
+                <DueBanner
+                  plants={plantsInScope}
+                  getDueStatus={getDueStatus}
+                  onCheckIn={selectedIds ? undefined : setCheckInPlants}
+                />
+                <BackupReminder plants={plants} />
+              </>
+            )}
             <PlantFilterBar filterState={filterState} />
           </>
         }

@@ -1,22 +1,17 @@
 import { STAGE_ICONS } from '@/components/stages/stageIcons';
 import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
 import { useShowToast } from '@/contexts/ToastContext';
+import { formatNicknames } from '@/domain/nicknameList';
 import type { Plant } from '@/domain/plant';
 import { getStageLabel, type Stage } from '@/domain/stage';
 import { useAction } from '@/hooks/useAction';
 import { useChangeStage } from '@/hooks/useStages';
-import { formatCount, formatNumber } from '@/utils/numberFormat';
-import { joinWithAnd } from '@/utils/text';
+import { formatCount } from '@/utils/numberFormat';
 
 const MAX_NAMED_PLANT_COUNT = 8;
 
 function formatSkippedPlants(plants: readonly Plant[], stage: Stage): string {
-  const names = plants
-    .slice(0, MAX_NAMED_PLANT_COUNT)
-    .map(plant => plant.nickname);
-  const remainingCount = plants.length - names.length;
-  if (remainingCount > 0) names.push(`${formatNumber(remainingCount)} more`);
-  return `${joinWithAnd(names)} ${plants.length === 1 ? 'is' : 'are'} already at ${getStageLabel(stage)}.`;
+  return `${formatNicknames(plants, MAX_NAMED_PLANT_COUNT)} ${plants.length === 1 ? 'is' : 'are'} already at ${getStageLabel(stage)}.`;
 }
 
 /** Returns a handler that moves `plants` to a stage, after naming those that it skips. */

@@ -124,7 +124,7 @@ describe('a new plant', () => {
   });
 
   it.each([
-    ['Fresno', 'Adds “Fresno 3” to “Fresno 8”.'],
+    ['Fresno', 'They’ll be named “Fresno 3” to “Fresno 8”.'],
     ['x'.repeat(40), /, shortened to fit 40 characters\.$/],
   ])('previews a batch named %j', async (nickname, expected) => {
     await enterText('Nickname', nickname);
@@ -139,6 +139,27 @@ describe('a new plant', () => {
     await pressControl('Save 2 plants');
 
     expect(listCardNicknames()).toEqual(['Fresno 2', 'Fresno 3', 'Fresno 4']);
+  });
+});
+
+describe('a plant started from Cultivar detail', () => {
+  beforeEach(async () => {
+    await renderApp(journal.adapters);
+    await pressControl('Library', 'tab');
+    await enterText('Search cultivars', 'fresno');
+    await pressControl(/^Fresno, /);
+    await pressControl('Start a plant');
+  });
+
+  it('has the cultivar filled in', () => {
+    expect(screen.getByLabelText('Cultivar')).toHaveDisplayValue('Fresno');
+  });
+
+  it('switches to the Plants tab after a batch is saved', async () => {
+    await pressControl('Increase Quantity');
+    await pressControl('Save 2 plants');
+
+    expect(listCardNicknames()).toEqual(['Fresno 1', 'Fresno 2']);
   });
 });
 

@@ -138,6 +138,25 @@ describe('a journal with several plants', () => {
     expect(screen.getByRole('radio', { name: 'Flowering 0' })).toBeChecked();
   });
 
+  it('shows all plants again from an emptied Due chip', async () => {
+    await pressControl('Due 2', 'radio');
+    await pressControl('Select plants');
+    await pressControl('Select all');
+    await pressControl('Archive');
+
+    await pressControl('Show all');
+
+    expect(listCardNicknames()).toEqual(['Big Red']);
+  });
+
+  it('offers only the due plants on Check in all', async () => {
+    await pressControl('Check in all');
+
+    expect(
+      screen.getByRole('heading', { name: 'Check in 2 plants' })
+    ).toBeOnTheScreen();
+  });
+
   it('clears the filters when a batch is added', async () => {
     await chooseSheetOption('Patio');
     await enterText('Search plants', 'sunny');

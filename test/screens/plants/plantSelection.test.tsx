@@ -74,6 +74,14 @@ describe('with Select all on a search for two plants', () => {
     expect(screen.getByText('2 selected')).toBeOnTheScreen();
   });
 
+  it('offers the selected plants on Check in', async () => {
+    await pressControl('Check in');
+
+    expect(
+      screen.getByRole('heading', { name: 'Check in 2 plants' })
+    ).toBeOnTheScreen();
+  });
+
   it('changes the stage of the selected plants', async () => {
     await pressControl('Stage');
     await pressControl(/^Fruiting, /, 'radio');
