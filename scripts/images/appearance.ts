@@ -52,6 +52,7 @@ const appearanceSchema = z.strictObject({
         'corked',
         'creased',
         'darkFoliage',
+        'mirrored',
         'ripeCalyx',
         'rippled',
         'starred',
@@ -65,14 +66,12 @@ const appearanceSchema = z.strictObject({
 export type Coloring = z.infer<typeof coloringSchema>;
 export type Appearance = z.infer<typeof appearanceSchema>;
 
-const appearances = z
-  .array(appearanceSchema)
-  .parse(
-    parse(readFileSync(path.join(__dirname, 'appearances.csv')), {
-      columns: true,
-      trim: true,
-    })
-  );
+const appearances = z.array(appearanceSchema).parse(
+  parse(readFileSync(path.join(__dirname, 'appearances.csv')), {
+    columns: true,
+    trim: true,
+  })
+);
 
 export function getAppearance(cultivarId: string): Appearance {
   const appearance = appearances.find(row => row.id === cultivarId);

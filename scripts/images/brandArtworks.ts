@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { getAppearance } from './appearance';
+import { type Appearance, getAppearance } from './appearance';
 import { encodeIllustration } from './cultivarArtworks';
 import { BRAND_COLORS, SKIN_COLORS } from './palette';
 import type { Artwork } from './renderRequest';
@@ -9,6 +9,11 @@ const BRAND_SEED = 8_675_309;
 
 /** Emblem heights in pixels. Android's safe zone is a circle of 625 px. */
 const EMBLEM_SIZES = { icon: 880, adaptive: 590, splash: 720 };
+
+const RED_GREEN_PAIR: Appearance['colors'] = [
+  { base: SKIN_COLORS.red },
+  { base: SKIN_COLORS.green },
+];
 
 const SQUARE_BACKGROUND =
   '<rect width="100%" height="100%" fill="url(#navy)"/>';
@@ -107,9 +112,9 @@ export const BRAND_ARTWORKS: Artwork[] = [
         kind: 'welcome',
         cayenne: {
           ...getAppearance('cayenne'),
-          colors: [{ base: SKIN_COLORS.red }, { base: SKIN_COLORS.green }],
+          colors: RED_GREEN_PAIR,
         },
-        jalapeno: getAppearance('tam-mild-jalapeno'),
+        jalapeno: { ...getAppearance('jalapeno'), colors: RED_GREEN_PAIR },
         habanero: getAppearance('orange-habanero'),
       },
       seed: BRAND_SEED,

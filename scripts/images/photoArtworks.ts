@@ -10,6 +10,7 @@ import type {
 
 const PHOTO_WIDTH = 1024;
 const SUPERSAMPLING_FACTOR = 1.5;
+const FIRST_SEED = 418_916;
 const SEED_STEP = 104_729;
 
 const YOUNG = { base: SKIN_COLORS.lime };
@@ -45,9 +46,9 @@ function buildBranch(...items: BranchItem[]): BranchSubject {
 const SUBJECTS: Record<string, BranchSubject | PottedPlantSubject> = {
   '01-seedling': {
     kind: 'pottedPlant',
-    leafCount: 0,
-    leafLength: 0,
-    pitch: 0.55,
+    leafCount: 3,
+    leafLength: 0.9,
+    pitch: 0.72,
     scale: 1.55,
   },
   '02-true-leaves': {
@@ -100,16 +101,16 @@ const SUBJECTS: Record<string, BranchSubject | PottedPlantSubject> = {
     buildPod(TURNING, [2.9, 1.4, 0], 1.25)
   ),
   '12-ripe-pods': buildBranch(
-    buildPod(RIPE, [-3.1, 1.1, 0], 1.3),
-    buildPod(RIPE, [0, 1.85, 1.4], 1.75),
-    buildPod(ORANGE, [3.15, 1.2, 0], 1.2)
+    buildPod(RIPE, [-3.3, 1.25, -0.1], 1.15),
+    buildPod(RIPE, [0, 1.45, 1.4], 1.65),
+    buildPod(ORANGE, [3.3, 0.85, 0], 1.15)
   ),
 };
 
 function encodePhoto(renderedPng: Buffer): Promise<Buffer> {
   return sharp(renderedPng)
     .resize(PHOTO_WIDTH)
-    .jpeg({ quality: 82, mozjpeg: true, chromaSubsampling: '4:4:4' })
+    .jpeg({ quality: 77, mozjpeg: true, chromaSubsampling: '4:4:4' })
     .toBuffer();
 }
 
@@ -119,7 +120,7 @@ export const PHOTO_ARTWORKS: Artwork[] = Object.entries(SUBJECTS).map(
     outputPath: `dev/photos/${id}.jpg`,
     request: {
       subject,
-      seed: (index + 1) * SEED_STEP,
+      seed: FIRST_SEED + index * SEED_STEP,
       width: PHOTO_WIDTH * SUPERSAMPLING_FACTOR,
     },
     encodeImage: encodePhoto,

@@ -6,16 +6,14 @@ import {
   NeutralToneMapping,
   type Object3D,
   type PerspectiveCamera,
-  PMREMGenerator,
   Scene,
   Sphere,
   Vector3,
-  VSMShadowMap,
   WebGLRenderer,
 } from 'three';
-import { RoomEnvironment } from 'three/addons/environments/RoomEnvironment.js';
+import { createEnvironmentMap } from './environment';
 
-const KEY_LIGHT_DIRECTION = new Vector3(-0.62, 0.6, 0.62).normalize();
+const KEY_LIGHT_DIRECTION = new Vector3(-0.58, 0.58, 0.68).normalize();
 
 /** One renderer, environment map and set of lights, shared by all images. */
 export class Studio {
@@ -24,35 +22,24 @@ export class Studio {
     antialias: true,
   });
   private readonly scene = new Scene();
-  private readonly keyLight = new DirectionalLight('#fff3e2', 1.9);
+  private readonly keyLight = new DirectionalLight('#fff3e2', 2.4);
 
   constructor() {
     const { renderer, scene, keyLight } = this;
     renderer.toneMapping = NeutralToneMapping;
     renderer.shadowMap.enabled = true;
-    renderer.shadowMap.type = VSMShadowMap;
 
-    scene.environment = new PMREMGenerator(renderer).fromScene(
-      new RoomEnvironment(),
-      0.02,
-      0.1,
-      100,
-      { size: 128 }
-    ).texture;
-    scene.environmentIntensity = 0.42;
-    // Moves the room's frontal light panel to the side of the key light.
-    scene.environmentRotation.y = -0.6;
+    scene.environment = createEnvironmentMap(renderer);
+    scene.environmentIntensity = 0.26;
 
     keyLight.castShadow = true;
-    keyLight.shadow.mapSize.set(384, 384);
-    keyLight.shadow.radius = 5;
-    keyLight.shadow.bias = -0.004;
+    keyLight.shadow.mapSize.set(512, 512);
+    keyLight.shadow.radius = 4;
+    keyLight.shadow.bias = -0.005;
+    keyLight.shadow.intensity = 0.85;
 
-    // Separates black and brown pods from a dark page.
-    const rimLight = new DirectionalLight('#ffffff', 1.6);
-    rimLight.position.set(1, 0.45, -0.7);
-    const bounceLight = new HemisphereLight('#000000', '#ffe8d0', 0.5);
-    scene.add(keyLight, keyLight.target, rimLight, bounceLight);
+    const bounceLight = new HemisphereLight('#000000', '#ffe8d0', 0.75);
+    scene.add(keyLight, keyLight.target, bounceLight);
   }
 
   /** Renders `model` and frees its geometry. The next call reuses the canvas. */

@@ -4,10 +4,10 @@ import { LEAF_MATERIAL } from './leafMaterial';
 import type { SceneRandom } from './random';
 
 export const LEAF_COLORS = {
-  mature: '#468a2a',
-  sunlit: '#64a230',
+  mature: '#548f3c',
+  sunlit: '#6ea640',
   young: '#86bc3a',
-  dark: '#5a4668',
+  dark: '#6c5880',
 };
 
 /** The share of a leaf's length that is petiole. */

@@ -33,10 +33,10 @@ export function createPod(
   const { aspect, features } = appearance;
   const surface = new PodSurface(appearance, random);
   const skin = createPodSkin(surface, appearance, coloring, random);
-  const calyxScale = features.includes('ripeCalyx') ? 1.6 : 1;
+  const calyxScale = features.includes('ripeCalyx') ? 1.7 : 1;
   const calyx = createCalyx(surface, {
-    sepalLength: calyxScale * Math.min(0.22 + 0.22 * aspect, 2),
-    thickness: calyxScale * 0.6 * getStemRadius(appearance),
+    sepalLength: calyxScale * Math.min(0.2 + 0.2 * aspect, 2),
+    thickness: calyxScale ** 2 * 0.55 * getStemRadius(appearance),
     color: getCalyxColor(appearance, coloring),
   });
 
@@ -53,7 +53,7 @@ export function createPickedPod(
   random: SceneRandom
 ): Group {
   const radius = getStemRadius(appearance);
-  const length = Math.min(0.7 + 0.36 * appearance.aspect, 4);
+  const length = Math.min(0.66 + 0.32 * appearance.aspect, 4);
   const curl = stemCurl * random.getFloat(0.7, 1.3);
   const stem = createStem({
     points: [

@@ -12,8 +12,8 @@ const SKIN_MATERIAL = new MeshPhysicalMaterial({
   clearcoatRoughness: 0.16,
 });
 
-const SMOOTH_GRID = { rowCount: 110, columnCount: 110 };
-const PEBBLED_GRID = { rowCount: 220, columnCount: 260 };
+const SMOOTH_GRID = { rowCount: 130, columnCount: 160 };
+const PEBBLED_GRID = { rowCount: 250, columnCount: 320 };
 
 export function createPodSkin(
   surface: PodSurface,

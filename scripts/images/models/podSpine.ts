@@ -35,13 +35,11 @@ export class PodSpine {
     const angle = this.getAngle(fraction);
     // Nonzero only beyond the ends of the spine, as on raised shoulders.
     const overshoot = point.y + fraction * this.length;
-    return this.curve
-      .getPoint(fraction)
-      .add({
-        x: point.x * Math.cos(angle),
-        y: point.x * Math.sin(angle) + overshoot,
-        z: point.z,
-      });
+    return this.curve.getPoint(fraction).add({
+      x: point.x * Math.cos(angle),
+      y: point.x * Math.sin(angle) + overshoot,
+      z: point.z,
+    });
   }
 
   /** Returns the angle from straight down, in radians. */

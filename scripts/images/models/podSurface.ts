@@ -37,7 +37,9 @@ export class PodSurface {
     this.spine = new PodSpine(appearance, random);
     this.getLobeNoise = random.createNoiseField();
     this.getSkinNoise = random.createNoiseField();
-    this.lobePhase = random.getFloat(0.2, 0.5);
+    const phase = random.getFloat(0.2, 0.5);
+    // With a groove at the front, one wing points to each side.
+    this.lobePhase = appearance.features.includes('winged') ? 0.1 : phase;
   }
 
   /**
@@ -51,12 +53,13 @@ export class PodSurface {
     const depthFraction = -point.y / (2 * this.appearance.aspect);
 
     const lobeHeight = this.getLobeHeight(turn, restPosition);
-    // Relief fades toward the axis, where it would fold the mesh.
+    // Relief fades toward the axis and the shoulder, where it would fold the mesh.
+    const shoulderFade = 0.3 + 0.7 * MathUtils.smoothstep(-point.y, -0.1, 0.5);
     const relief =
       this.getGrooveRelief(lobeHeight, restPosition) *
-        Math.min(1, point.x * 1.25) +
+        MathUtils.smoothstep(point.x, 0, 0.8) +
       this.getSkinRelief(restPosition, depthFraction) *
-        Math.min(1, point.x * 2);
+        Math.min(shoulderFade, point.x * 2);
 
     const position = point.clone().addScaledVector(normal, relief + offset);
     position.x *= this.getWingScale(lobeHeight, depthFraction, point.x);
@@ -110,7 +113,12 @@ export class PodSurface {
       relief +=
         pebble *
         (this.getSkinNoise(restPosition, 6) +
-          0.75 * Math.max(-0.1, this.getLobeNoise(restPosition, 12)));
+          0.42 *
+            MathUtils.smoothstep(
+              this.getLobeNoise(restPosition, 13),
+              -0.15,
+              0.55
+            ));
     }
     return relief;
   }
@@ -124,9 +132,9 @@ export class PodSurface {
     const { features } = this.appearance;
     if (features.includes('winged')) {
       const flare =
-        MathUtils.smoothstep(depthFraction, 0.25, 0.65) *
+        MathUtils.smoothstep(depthFraction, 0.2, 0.55) *
         MathUtils.smoothstep(radius, 0.45, 1);
-      return 1 + flare * (0.72 * lobeHeight ** 3 - 0.2);
+      return 1 + flare * (0.8 * lobeHeight ** 4 - 0.28);
     }
     if (features.includes('starred')) {
       return 1 + 0.26 * radius ** 2 * lobeHeight ** 3;

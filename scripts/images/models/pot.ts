@@ -12,7 +12,7 @@ import {
 import { createGridMesh } from './gridMesh';
 import type { SceneRandom } from './random';
 
-const SOIL_RADIUS = 2.75;
+const SOIL_RADIUS = 2.8;
 const CRUMB_COUNT = 4500;
 const PERLITE_FRACTION = 0.02;
 

@@ -9,9 +9,9 @@ import {
 import { createGridMesh } from './gridMesh';
 
 export const STEM_COLORS = {
-  green: '#4c7a22',
+  green: '#557c2c',
   young: '#86a648',
-  dark: '#483550',
+  dark: '#56425e',
 };
 
 export const STEM_MATERIAL = new MeshStandardMaterial({
@@ -88,7 +88,7 @@ export function createStem({
         color: firstColor
           .clone()
           .lerp(mainColor, MathUtils.smoothstep(v, 0.15, 0.7))
-          .multiplyScalar(1 + 0.13 * rib)
+          .multiplyScalar(1 + 0.2 * rib)
           .lerp(CUT_COLOR, cut ** 6),
       };
     },

@@ -34,7 +34,7 @@ export function createFoliage(
   return new Group().add(...leaves);
 }
 
-/** Returns small pods in the colors of `items`, spread across the frame. */
+/** Returns small pods in the colors of `items`, to the sides of the frame. */
 export function createDistantPods(
   { appearance, items }: BranchSubject,
   random: SceneRandom
@@ -47,12 +47,14 @@ export function createDistantPods(
       1,
       random
     );
+    // Alternating sides leaves the center to the pods in focus.
+    const side = index % 2 === 0 ? -1 : 1;
     pod.position.set(
-      -4.8 + (9.6 * index) / (items.length - 1),
-      random.getFloat(-3, -1.6),
-      0.3
+      side * (1.9 + 1.5 * index),
+      -2.5 + 0.9 * index + random.getJitter(0.3),
+      -0.7
     );
-    pod.scale.setScalar(0.55 * scale);
+    pod.scale.setScalar(0.45 * scale);
     return [pod];
   });
 }

@@ -53,6 +53,22 @@ function createNodeLeaves(node: Vector3, random: SceneRandom): Object3D[] {
   );
 }
 
+/** Returns leaves that reach into the frame from its lower corners. */
+function createFramingLeaves(random: SceneRandom): Object3D[] {
+  return [-1, 1].map(side =>
+    createLeaf(
+      {
+        position: new Vector3(side * 8, random.getFloat(-4.4, -2.6), 0.5),
+        angle: side * random.getFloat(1.35, 1.8),
+        length: random.getFloat(4.8, 5.6),
+        widthRatio: 0.52,
+        color: LEAF_COLORS.sunlit,
+      },
+      random
+    )
+  );
+}
+
 /** Returns a pod or a flower on a pedicel that arches down from `node`. */
 function createHangingItem(
   item: BranchItem,
@@ -65,7 +81,7 @@ function createHangingItem(
   const model = coloring
     ? createPod(appearance, coloring, random)
         .rotateZ(random.getJitter(0.22))
-        .rotateX(0.12)
+        .rotateX(0.36)
     : createFlower(random)
         .rotateY(random.getJitter(0.6))
         .rotateX(0.35)
@@ -104,9 +120,10 @@ export function createFruitingBranch(
       color: STEM_COLORS.green,
     }),
     ...nodes.flatMap(node => createNodeLeaves(node, random)),
+    ...createFramingLeaves(random),
     ...items.flatMap(item => {
       const node = curve.getPoint(
-        MathUtils.inverseLerp(-HALF_WIDTH, HALF_WIDTH, item.position[0] - 0.8)
+        MathUtils.inverseLerp(-HALF_WIDTH, HALF_WIDTH, item.position[0] - 0.6)
       );
       return createHangingItem(item, node, appearance, random);
     })

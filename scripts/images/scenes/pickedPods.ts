@@ -22,8 +22,10 @@ function getDiagonalRoll({ aspect, bend }: Appearance): number {
 function getPairPlacements(appearance: Appearance): Placement[] {
   const slenderness = MathUtils.smoothstep(appearance.aspect, 1.2, 2.8);
   const roll = getDiagonalRoll(appearance);
-  const pitch = MathUtils.lerp(0.38, 0.25, slenderness);
-  const spacing = appearance.features.includes('winged') ? 1.3 : 1;
+  const isWinged = appearance.features.includes('winged');
+  // A level view shows the dome below the wings.
+  const pitch = isWinged ? 0.05 : MathUtils.lerp(0.34, 0.08, slenderness);
+  const spacing = isWinged ? 1.4 : 1;
   return [
     {
       position: [0, 0, 0],
@@ -50,17 +52,17 @@ function getFanPlacements(appearance: Appearance): Placement[] {
   const roll = getDiagonalRoll(appearance) + 0.2;
   const spacing = 1.1 + 0.12 * appearance.aspect;
   return [
-    { position: [0, -0.4, 0], pitch: 0.25, roll, scale: 1, stemCurl: -0.6 },
+    { position: [0, -0.4, 0], pitch: 0.08, roll, scale: 1, stemCurl: -0.6 },
     {
       position: [spacing, 0, -1.9],
-      pitch: 0.25,
+      pitch: 0.08,
       roll: roll + 0.42,
       scale: 0.9,
       stemCurl: 0.9,
     },
     {
       position: [-spacing, 0.6, -1.9],
-      pitch: 0.25,
+      pitch: 0.08,
       roll: roll - 0.38,
       scale: 0.86,
       stemCurl: -0.8,
@@ -133,5 +135,8 @@ export function createPickedPods(
     pod.scale.setScalar(placement.scale);
     return pod;
   });
-  return new Group().add(...pods);
+  const group = new Group().add(...pods);
+
+  if (appearance.features.includes('mirrored')) group.scale.x = -1;
+  return group;
 }

@@ -18,15 +18,15 @@ export function createPottedPlant(
   { leafCount, leafLength, pitch, scale }: PottedPlantSubject,
   random: SceneRandom
 ): Group {
-  const height = COTYLEDON_HEIGHT + 0.65 * Math.sqrt(leafCount);
+  const height = COTYLEDON_HEIGHT + 0.4 * leafLength;
   const stem = createStem({
     points: [
-      new Vector3(0.1, 0),
+      new Vector3(0.1, -0.2),
       new Vector3(-0.08, 0.8),
       new Vector3(0, height),
     ],
     startRadius: 0.09 + 0.008 * leafCount,
-    endRadius: 0.06,
+    endRadius: 0.04 + 0.003 * leafCount,
     color: STEM_COLORS.young,
   });
 
@@ -38,7 +38,7 @@ export function createPottedPlant(
           angle: 0,
           length: 2.3,
           widthRatio: 0.32,
-          pitch: -0.95,
+          pitch: -1.1,
           color: LEAF_COLORS.young,
         },
         random

@@ -17,7 +17,7 @@ const ICON_POD: Appearance = {
   id: 'icon',
   layout: 'pair',
   profile: POD_PROFILES.cayenne,
-  aspect: 4,
+  aspect: 3.7,
   bend: 0.8,
   lobeCount: 3,
   lobeDepth: 0.03,
@@ -30,11 +30,11 @@ const ICON_POD: Appearance = {
 /** From the top tier down. `side` mirrors a pod, and `roll` swings it outward. */
 const POD_POSES = [
   { x: -0.05, y: -0.5, z: 3.4, side: 1, roll: -0.24, scale: 1 },
-  { x: 1.3, y: 0, z: 1.8, side: -1, roll: 0.36, scale: 0.94 },
-  { x: 1.3, y: 0, z: 1.8, side: 1, roll: 0.32, scale: 0.94 },
-  { x: 1, y: -3.3, z: 0, side: -1, roll: 0.1, scale: 0.94 },
-  { x: 0.9, y: -3.1, z: 0, side: 1, roll: 0.1, scale: 0.98 },
-  { x: -0.1, y: -5.2, z: -1.6, side: -1, roll: -0.22, scale: 0.96 },
+  { x: 1.4, y: 0, z: 1.8, side: -1, roll: 0.46, scale: 0.94 },
+  { x: 1.3, y: 0, z: 1.8, side: 1, roll: 0.42, scale: 0.94 },
+  { x: 1.3, y: -2.7, z: 0, side: -1, roll: 0.18, scale: 0.94 },
+  { x: 0.9, y: -2.4, z: 0, side: 1, roll: 0.17, scale: 0.98 },
+  { x: -0.1, y: -4.2, z: -1.6, side: -1, roll: -0.22, scale: 0.96 },
 ];
 
 const KNOT_POSITION = new Vector3(0, 1.7, 2.4);

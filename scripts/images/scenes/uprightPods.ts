@@ -26,7 +26,7 @@ function createErectPod(
   random: SceneRandom
 ): Group {
   // Pods of any aspect cover a similar area.
-  const scale = random.getFloat(0.8, 0.9) / appearance.aspect ** 0.35;
+  const scale = random.getFloat(0.88, 0.97) / appearance.aspect ** 0.35;
   const podAngle = 0.72 * angle;
   const pod = createPod(appearance, coloring, random);
   pod.position
@@ -92,7 +92,8 @@ export function createUprightCluster(
   const node = new Vector3();
   const isSlender = appearance.aspect > 2.2;
   const angleStep =
-    (isSlender ? 2.1 : 2.6) / Math.max(appearance.colors.length, 4);
+    (isSlender ? 2.15 - appearance.bend : 2.4) /
+    Math.max(appearance.colors.length, 4);
   const pods = appearance.colors.map((coloring, index) => {
     // Pods alternate left and right of the first, and front and back in pairs.
     const rank = Math.ceil(index / 2);
@@ -110,7 +111,7 @@ export function createUprightCluster(
     );
   });
   const leaves = [-2.05, -1.35, 1.3, 2].map(angle =>
-    createNodeLeaf(appearance, node, angle, random.getFloat(3.4, 4.1), random)
+    createNodeLeaf(appearance, node, angle, random.getFloat(3.5, 4.1), random)
   );
   const branch = createBranch(appearance, [
     new Vector3(0, 0.1),

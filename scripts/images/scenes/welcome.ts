@@ -9,14 +9,14 @@ export function createWelcomeModel(
   random: SceneRandom
 ): Group {
   const cayennes = createPickedPods(cayenne, 'pair', random);
-  cayennes.position.set(-1.55, 2.1, -4);
-  cayennes.rotation.z = 0.35;
+  cayennes.position.set(-0.75, 2.15, -4);
+  cayennes.rotation.z = 0.12;
   cayennes.scale.setScalar(0.3);
 
   const jalapenos = createPickedPods(jalapeno, 'pair', random);
-  jalapenos.position.set(1.65, 1.85, -4.5);
-  jalapenos.rotation.z = 0.5;
-  jalapenos.scale.setScalar(0.54);
+  jalapenos.position.set(1.25, 1.75, -4.5);
+  jalapenos.rotation.z = 0.22;
+  jalapenos.scale.setScalar(0.58);
 
   return new Group().add(
     cayennes,
