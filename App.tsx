@@ -1,5 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import {
@@ -10,7 +10,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { RenderErrorBoundary } from '@/components/app/RenderErrorBoundary';
 import { SystemAppearance } from '@/components/app/SystemAppearance';
 import { ConfirmationProvider } from '@/contexts/ConfirmationContext';
-import { ServicesProvider } from '@/contexts/ServicesContext';
+import { ServicesProvider, useAdapters } from '@/contexts/ServicesContext';
 import { ToastProvider } from '@/contexts/ToastContext';
 import { TodayProvider } from '@/contexts/TodayContext';
 import { createQueryClient } from '@/hooks/queryClient';
@@ -62,6 +62,11 @@ function AppLoader({ adapters }: AppProps): ReactNode {
 
 function LoadedApp(): ReactNode {
   const { appearance } = usePreferences();
+  const adapters = useAdapters();
+  useEffect(
+    () => adapters.setNativeAppearance(appearance),
+    [adapters, appearance]
+  );
   useStorageReconciliation();
 
   return (

@@ -1,3 +1,4 @@
+import type { Appearance } from '@/domain/preferences';
 import type { BackButton, Clock, Haptics, KeyValueStorage } from './device';
 import type { DocumentPicker, Sharing } from './documents';
 import type { FileSystem } from './fileSystem';
@@ -19,4 +20,6 @@ export interface Adapters {
   createUuid(): string;
   openSqlConnection(): Promise<SqlConnection>;
   openSystemSettings(): Promise<void>;
+  /** Applies `appearance` to system views, such as the share sheet. */
+  setNativeAppearance(appearance: Appearance): void;
 }

@@ -5,6 +5,7 @@ const previewOptionsSchema = z.object({
   journal: z
     .enum(['sample', 'empty', 'long', 'usual', 'large'])
     .default('sample'),
+  seed: z.coerce.number().int().positive().optional(),
   today: z.iso.date().optional(),
   /** A device condition to simulate. */
   fault: z

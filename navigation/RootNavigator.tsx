@@ -24,6 +24,9 @@ export function RootNavigator(): ReactNode {
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
+        // With Reduce Motion a detached screen gets `display: none`. FlashList
+        // then measures each row as 0, mounts them all and loses its position.
+        detachPreviousScreen: false,
         animation: isMotionReduced ? 'none' : undefined,
       }}
     >

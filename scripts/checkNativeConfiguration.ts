@@ -105,6 +105,10 @@ function checkIos(projectDirectory: string): Check[] {
         ),
     },
     {
+      description: 'ios: the scene life cycle is enabled',
+      hasPassed: infoPlist.includes('UIApplicationSceneManifest'),
+    },
+    {
       description: 'ios: the document directory is excluded from backup',
       hasPassed: appDelegate.contents.includes('isExcludedFromBackup = true'),
     },

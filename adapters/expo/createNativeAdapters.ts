@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 import type { Adapters } from '../adapters';
 import { expoDocumentPicker } from './expoDocumentPicker';
 import { createExpoFileSystem } from './expoFileSystem';
@@ -27,5 +28,9 @@ export function createNativeAdapters(): Adapters {
     createUuid: randomUUID,
     openSqlConnection: openExpoSqlConnection,
     openSystemSettings: openSettings,
+    setNativeAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance
+      ),
   };
 }

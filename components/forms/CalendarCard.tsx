@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { useTheme } from '@/theme/ThemeProvider';
-import { FONT_FAMILY } from '@/theme/typography';
 import {
   addMonthsToDate,
   formatDate,
@@ -14,6 +13,7 @@ import { Chip } from '../ui/Chip';
 import { CalendarCell } from './CalendarCell';
 import { CalendarHeader } from './CalendarHeader';
 import { MonthPicker } from './MonthPicker';
+import { WeekdayRow } from './WeekdayRow';
 
 interface CalendarCardProps {
   value: IsoDate;
@@ -86,15 +86,12 @@ export function CalendarCard({
         key={String(isDark)}
         initialDate={monthStartDate}
         firstDay={firstWeekdayIndex}
-        hideArrows
         hideExtraDays
-        renderHeader={() => null}
+        customHeader={WeekdayRow}
         dayComponent={renderDay}
         theme={{
           calendarBackground: colors.background.card,
-          textSectionTitleColor: colors.text.caption,
-          textDayHeaderFontFamily: FONT_FAMILY.semiBold,
-          textDayHeaderFontSize: 12,
+
           weekVerticalMargin: 0,
         }}
       />
@@ -104,5 +101,5 @@ export function CalendarCard({
 
 const styles = StyleSheet.create({
   // Fits six weeks, so the arrows keep their position from month to month.
-  card: { minHeight: 350 },
+  card: { minHeight: 340 },
 });

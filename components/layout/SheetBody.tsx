@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useStyles, type Theme } from '@/theme/ThemeProvider';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SPACING } from '@/theme/tokens';
+import { SheetFooter } from './SheetFooter';
 
 interface SheetBodyProps {
   /** Buttons that stay visible below the scrolling `children`. */
@@ -10,7 +10,6 @@ interface SheetBodyProps {
 }
 
 export function SheetBody({ footer, children }: SheetBodyProps): ReactNode {
-  const styles = useStyles(createStyles);
   return (
     <>
       <ScrollView
@@ -19,23 +18,15 @@ export function SheetBody({ footer, children }: SheetBodyProps): ReactNode {
       >
         {children}
       </ScrollView>
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <SheetFooter>{footer}</SheetFooter> : null}
     </>
   );
 }
 
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    content: {
-      gap: SPACING.cardGap,
-      padding: SPACING.gutter,
-      paddingTop: SPACING.xs,
-    },
-    footer: {
-      gap: SPACING.sm,
-      paddingHorizontal: SPACING.gutter,
-      paddingVertical: SPACING.md,
-      borderTopWidth: 1,
-      borderTopColor: colors.border.default,
-    },
-  });
+const styles = StyleSheet.create({
+  content: {
+    gap: SPACING.cardGap,
+    padding: SPACING.gutter,
+    paddingTop: SPACING.xs,
+  },
+});

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { getHeatTone } from '@/components/harvests/heatTone';
 import { AppText } from '@/components/ui/AppText';
+import { CardFooter } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import {
   calculateHarvestTotals,
@@ -9,8 +9,6 @@ import {
   MAX_HEAT_RATING,
   type Harvest,
 } from '@/domain/harvest';
-import { useStyles, type Theme } from '@/theme/ThemeProvider';
-import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/utils/numberFormat';
 
 export function AverageHeatRow({
@@ -18,7 +16,6 @@ export function AverageHeatRow({
 }: {
   harvests: readonly Harvest[];
 }): ReactNode {
-  const styles = useStyles(createStyles);
   const { averageHeat, ratingCount } = calculateHarvestTotals(harvests);
   const averageText = formatAverageHeat(averageHeat);
   const basisText =
@@ -27,11 +24,7 @@ export function AverageHeatRow({
       : `Out of ${MAX_HEAT_RATING}, from ${formatCount(ratingCount, 'rating')}`;
 
   return (
-    <View
-      accessible
-      aria-label={`Your average heat: ${averageText}. ${basisText}`}
-      style={styles.row}
-    >
+    <CardFooter aria-label={`Your average heat: ${averageText}. ${basisText}`}>
       <ListRow
         icon="flame"
         tone={averageHeat === null ? 'gray' : getHeatTone(averageHeat)}
@@ -39,16 +32,6 @@ export function AverageHeatRow({
         subtitle={basisText}
         trailing={<AppText variant="metric">{averageText}</AppText>}
       />
-    </View>
+    </CardFooter>
   );
 }
-
-const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
-    row: {
-      marginTop: SPACING.xs,
-      paddingTop: SPACING.cardGap,
-      borderTopWidth: 1,
-      borderTopColor: colors.border.default,
-    },
-  });

@@ -1,23 +1,9 @@
 import type { ReactNode } from 'react';
 import { Notice } from '@/components/feedback/Notice';
-import type { Plant } from '@/domain/plant';
+import { formatNicknames } from '@/domain/nicknameList';
 import type { PlantPartition } from '@/domain/quickCheckIn';
-import { formatNumber } from '@/utils/numberFormat';
-import { joinWithAnd } from '@/utils/text';
 
 const MAX_NICKNAME_COUNT = 3;
-
-function formatNicknames(plants: readonly Plant[]): string {
-  const nicknames = plants
-    .slice(0, MAX_NICKNAME_COUNT)
-    .map(plant => plant.nickname);
-  const omittedCount = plants.length - nicknames.length;
-  return joinWithAnd(
-    omittedCount > 0
-      ? [...nicknames, `${formatNumber(omittedCount)} more`]
-      : nicknames
-  );
-}
 
 /** Names the plants that Save leaves out, and why. */
 export function BulkCheckInNotices({
@@ -29,12 +15,12 @@ export function BulkCheckInNotices({
     <>
       {nothingToRepeat.length > 0 && (
         <Notice
-          message={`Left out, with no care to repeat: ${formatNicknames(nothingToRepeat)}. “Same for all” includes ${nothingToRepeat.length === 1 ? 'it' : 'them'}.`}
+          message={`Left out, with no care to repeat: ${formatNicknames(nothingToRepeat, MAX_NICKNAME_COUNT)}. “Same for all” includes ${nothingToRepeat.length === 1 ? 'it' : 'them'}.`}
         />
       )}
       {notStarted.length > 0 && (
         <Notice
-          message={`Left out, not started yet: ${formatNicknames(notStarted)}.`}
+          message={`Left out, not started yet: ${formatNicknames(notStarted, MAX_NICKNAME_COUNT)}.`}
         />
       )}
     </>

@@ -17,6 +17,12 @@ export function TouchableCard({
   return <Touchable style={[styles.card, style]} {...touchableProps} />;
 }
 
+/** A row under a divider, which screen readers announce as one element. */
+export function CardFooter(viewProps: ViewProps): ReactNode {
+  const styles = useStyles(createStyles);
+  return <View accessible style={styles.footer} {...viewProps} />;
+}
+
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
@@ -26,5 +32,11 @@ const createStyles = ({ colors }: Theme) =>
       borderRadius: RADIUS.card,
       backgroundColor: colors.background.card,
       boxShadow: SHADOW.card,
+    },
+    footer: {
+      marginTop: SPACING.xs,
+      paddingTop: SPACING.cardGap,
+      borderTopWidth: 1,
+      borderTopColor: colors.border.default,
     },
   });

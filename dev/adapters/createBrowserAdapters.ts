@@ -36,6 +36,7 @@ function createEscapeKeyBackButton(): BackButton {
 
 export function createBrowserAdapters({
   journal,
+  seed,
   today,
   fault,
 }: PreviewOptions): Adapters {
@@ -69,7 +70,7 @@ export function createBrowserAdapters({
         await seedJournal(
           connection,
           fileSystem,
-          buildJournal(journal, toIsoDate(clock.getNow()))
+          buildJournal(journal, toIsoDate(clock.getNow()), seed)
         );
       }
       // The benchmark measures launch from here, since a phone does not seed.
@@ -80,5 +81,6 @@ export function createBrowserAdapters({
       isPhotoPermissionGranted = true;
       document.dispatchEvent(new Event('visibilitychange'));
     },
+    setNativeAppearance() {},
   };
 }

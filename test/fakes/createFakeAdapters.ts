@@ -43,6 +43,7 @@ export async function createFakeAdapters(overrides = {}) {
     createUuid: () => randomUUID(),
     openSqlConnection: async () => connection,
     openSystemSettings: jest.fn(async () => {}),
+    setNativeAppearance: jest.fn(),
     ...overrides,
   };
 }

@@ -23,10 +23,14 @@ export async function renderApp(adapters) {
   await flushUpdates();
 }
 
+export async function pressElement(element) {
+  await userEvent.press(element);
+  await flushUpdates();
+}
+
 /** Presses the visible control that has the accessible `name` and `role`. */
 export async function pressControl(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-  await flushUpdates();
+  await pressElement(await screen.findByRole(role, { name }));
 }
 
 /** Replaces the text of the field that has `label`. */
