@@ -7,7 +7,7 @@ import {
 } from './harvest';
 import type { WeightUnit } from './preferences';
 import type { CultivarResult, ReportMetric } from './seasonReport';
-import { formatWeight } from './weight';
+import { formatTotalWeight } from './weight';
 
 export interface RankedCultivar extends CultivarResult {
   /** The length of the cultivar's bar, from 0 to 1. */
@@ -56,7 +56,7 @@ export function formatMetric(
   switch (metric) {
     case 'yieldPerPlant':
     case 'totalYield':
-      return formatWeight(value, weightUnit);
+      return formatTotalWeight(value, weightUnit);
     case 'fruitCount':
       return formatFruitCount(value);
     case 'averageHeat':

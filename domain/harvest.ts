@@ -14,7 +14,7 @@ import {
   textSchema,
 } from './fields';
 import type { WeightUnit } from './preferences';
-import { formatFruitWeight, formatWeight } from './weight';
+import { formatFruitWeight, formatTotalWeight } from './weight';
 
 const MAX_WEIGHT_G = 100_000;
 export const MAX_HEAT_RATING = 10;
@@ -85,7 +85,7 @@ export function formatHarvestTotals(
   weightUnit: WeightUnit
 ): Record<'weight' | 'fruitCount' | 'weightPerFruit' | 'averageHeat', string> {
   return {
-    weight: weightG > 0 ? formatWeight(weightG, weightUnit) : NO_VALUE,
+    weight: weightG > 0 ? formatTotalWeight(weightG, weightUnit) : NO_VALUE,
     fruitCount: fruitCount > 0 ? formatNumber(fruitCount) : NO_VALUE,
     weightPerFruit:
       weightPerFruitG === null

@@ -18,3 +18,12 @@ export function formatWeight(weightG: number, unit: WeightUnit): string {
 export function formatFruitWeight(weightG: number, unit: WeightUnit): string {
   return formatWeight(weightG, weightG < GRAMS_PER_OUNCE / 10 ? 'g' : unit);
 }
+
+/** Drops the decimal from a total of 100 g or more that is shown in grams. */
+export function roundTotalWeight(weightG: number, unit: WeightUnit): number {
+  return unit === 'g' && weightG >= 100 ? Math.round(weightG) : weightG;
+}
+
+export function formatTotalWeight(weightG: number, unit: WeightUnit): string {
+  return formatWeight(roundTotalWeight(weightG, unit), unit);
+}

@@ -52,7 +52,12 @@ export function PlantCardList({
     if (!isFocused || revealedIdsRef.current === addedIds) return;
     revealedIdsRef.current = addedIds;
     const index = plants.findIndex(plant => addedIds.includes(plant.id));
-    if (index > 0) listRef.current?.scrollToIndex({ index, viewPosition: 0.3 });
+    if (index > 0)
+      listRef.current?.scrollToIndex({
+        index,
+        viewPosition: 0.3,
+        animated: false,
+      });
     else listRef.current?.scrollToTop();
   }, [isFocused, addedIds, plants]);
 

@@ -7,7 +7,7 @@ import { TouchableListRow } from '@/components/ui/ListRow';
 import { formatAverageHeat, formatFruitCount } from '@/domain/harvest';
 import type { WeightUnit } from '@/domain/preferences';
 import type { CultivarResult, PlantResult } from '@/domain/seasonReport';
-import { formatWeight } from '@/domain/weight';
+import { formatTotalWeight } from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
 import { SPACING } from '@/theme/tokens';
 import { formatCount } from '@/utils/numberFormat';
@@ -19,7 +19,7 @@ function describePlantResult(
 ): string {
   return joinWithDots([
     harvests.length === 0 && 'No harvests',
-    totals.weightG > 0 && formatWeight(totals.weightG, weightUnit),
+    totals.weightG > 0 && formatTotalWeight(totals.weightG, weightUnit),
     totals.fruitCount > 0 && formatFruitCount(totals.fruitCount),
     totals.averageHeat !== null &&
       `Heat ${formatAverageHeat(totals.averageHeat)}`,

@@ -9,7 +9,11 @@ import type {
   HarvestSeries,
   SeriesInterval,
 } from '@/domain/harvestSeries';
-import { formatWeight, formatWeightValue } from '@/domain/weight';
+import {
+  formatTotalWeight,
+  formatWeightValue,
+  roundTotalWeight,
+} from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
 import { SPACING } from '@/theme/tokens';
 import { formatDate, type DateStyle } from '@/utils/isoDate';
@@ -40,11 +44,7 @@ export function HarvestChartCard({
 
   function formatBarValue(value: number): string {
     if (isFruitCount) return formatNumber(value);
-    // Whole grams keep the labels short.
-    return formatWeightValue(
-      weightUnit === 'g' && value >= 10 ? Math.round(value) : value,
-      weightUnit
-    );
+    return formatWeightValue(roundTotalWeight(value, weightUnit), weightUnit);
   }
 
   function formatBucketDate(bucket: HarvestBucket | undefined): string {
@@ -54,7 +54,7 @@ export function HarvestChartCard({
   function describeBucket(bucket: HarvestBucket): string {
     const amountText = isFruitCount
       ? formatFruitCount(bucket.fruitCount)
-      : formatWeight(bucket.weightG, weightUnit);
+      : formatTotalWeight(bucket.weightG, weightUnit);
     return `${formatBucketDate(bucket)}, ${amountText}`;
   }
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { ScrollingChipRow } from '@/components/ui/ChipRow';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { REPORT_METRICS, type ReportMetric } from '@/domain/seasonReport';
 import { SPACING } from '@/theme/tokens';
@@ -44,7 +44,7 @@ export function RankingHeader({
   return (
     <>
       <SectionHeader title="Cultivars" icon="trophy-outline" />
-      <ScrollingChipRow parentPadding={SPACING.cardPadding}>
+      <ChipRow>
         {REPORT_METRICS.map(option => (
           <Chip
             key={option}
@@ -54,7 +54,7 @@ export function RankingHeader({
             onPress={() => onChange(option)}
           />
         ))}
-      </ScrollingChipRow>
+      </ChipRow>
       <AppText variant="caption" style={{ marginVertical: SPACING.xs }}>
         {METRIC_TEXTS[metric].explanation}
       </AppText>

@@ -115,12 +115,12 @@ it('hides the ripening estimate after the first harvest', async () => {
 
 it('totals the harvests', async () => {
   await journal.addHarvest(plant, { weightG: 93.5 });
-  await journal.addHarvest(plant, { weightG: 1000 });
+  await journal.addHarvest(plant, { weightG: 1000.5 });
   await openDetail();
 
   await pressControl('Harvests 2', 'tab');
 
-  expect(screen.getByLabelText('Weight: 1,093.5 g')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Weight: 1,094 g')).toBeOnTheScreen();
 });
 
 describe('the plant menu', () => {
