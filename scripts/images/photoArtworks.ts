@@ -10,7 +10,7 @@ import type {
 
 const PHOTO_WIDTH = 1024;
 const SUPERSAMPLING_FACTOR = 1.5;
-const FIRST_SEED = 418_916;
+const FIRST_SEED = 209_458;
 const SEED_STEP = 104_729;
 
 const YOUNG = { base: SKIN_COLORS.lime };
@@ -65,42 +65,56 @@ const SUBJECTS: Record<string, BranchSubject | PottedPlantSubject> = {
     pitch: 0.7,
     scale: 0.92,
   },
-  '04-leaves': {
+  '04-potted-up': {
+    kind: 'pottedPlant',
+    leafCount: 17,
+    leafLength: 6.6,
+    pitch: 0.6,
+    scale: 0.76,
+  },
+  '05-leaves': {
     kind: 'pottedPlant',
     leafCount: 22,
     leafLength: 8,
     pitch: 1.15,
     scale: 0.9,
   },
-  '05-first-flower': buildBranch(buildFlower([0, 0, 1], 2.2)),
-  '06-flowers': buildBranch(
+  '06-growing-tip': {
+    kind: 'pottedPlant',
+    leafCount: 13,
+    leafLength: 7,
+    pitch: 0.95,
+    scale: 1.15,
+  },
+  '07-first-flower': buildBranch(buildFlower([0, 0, 1], 2.2)),
+  '08-flowers': buildBranch(
     buildFlower([-2.9, 0.2, 0.6], 1.35),
     buildFlower([0.1, -0.6, 1], 1.7),
     buildFlower([3.1, 0.7, 0.4], 1.25)
   ),
-  '07-fruit-set': buildBranch(
+  '09-fruit-set': buildBranch(
     buildPod(YOUNG, [-2.6, 1, 0.4], 0.65),
     buildPod(YOUNG, [0, 0.7, 1], 1),
     buildFlower([2.9, 0.4, 0.5], 1.2)
   ),
-  '08-green-pods': buildBranch(
+  '10-green-pods': buildBranch(
     buildPod(GREEN, [-1.5, 1.3, 1], 1.7),
     buildPod(YOUNG, [2.2, 1.5, 0.3], 1.3)
   ),
-  '09-turning': buildBranch(
+  '11-turning': buildBranch(
     buildPod(GREEN, [-3.2, 1.3, 0], 1.2),
     buildPod(TURNING, [0, 1.2, 1], 1.75),
     buildPod(GREEN, [3.3, 1.5, 0], 1.1)
   ),
-  '10-orange-pods': buildBranch(
-    buildPod(TURNING, [-2.2, 1.5, 0.3], 1.4),
-    buildPod(ORANGE, [1.4, 1.3, 1], 1.8)
+  '12-orange-pods': buildBranch(
+    buildPod(ORANGE, [1.5, 1.3, 1], 1.7),
+    buildPod(TURNING, [-2.2, 1.3, 0.3], 1.3)
   ),
-  '11-first-ripe-pod': buildBranch(
+  '13-first-ripe-pod': buildBranch(
     buildPod(RIPE, [-1, 1.5, 1.2], 2),
     buildPod(TURNING, [2.9, 1.4, 0], 1.25)
   ),
-  '12-ripe-pods': buildBranch(
+  '14-ripe-pods': buildBranch(
     buildPod(RIPE, [-3.3, 1.25, -0.1], 1.15),
     buildPod(RIPE, [0, 1.45, 1.4], 1.65),
     buildPod(ORANGE, [3.3, 0.85, 0], 1.15)
