@@ -71,6 +71,7 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactNode {
           returnKeyType="done"
           submitBehavior="blurAndSubmit"
           onSubmitEditing={saveCaption}
+          style={styles.input}
         />
         <AppText
           variant="caption"
@@ -81,4 +82,7 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ counter: { textAlign: 'right' } });
+const styles = StyleSheet.create({
+  input: { minHeight: 116 },
+  counter: { textAlign: 'right' },
+});

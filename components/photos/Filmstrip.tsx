@@ -62,7 +62,7 @@ export function Filmstrip({
           data={photos}
           keyExtractor={photo => photo.id}
           initialScrollIndex={initialIndex}
-          drawDistance={2 * ITEM_SIZE}
+          drawDistance={ITEM_SIZE}
           maintainVisibleContentPosition={{ disabled: true }}
           showsHorizontalScrollIndicator={false}
           onLoad={() => setIsLoaded(true)}

@@ -1,8 +1,10 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { ChipRow } from '@/components/ui/ChipRow';
 import { formatDaysApart, type TimelinePhoto } from '@/domain/photoTimeline';
 import { useStyles, type Theme } from '@/theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '@/theme/tokens';
@@ -13,16 +15,16 @@ import { CompareSelector } from './CompareSelector';
 interface PhotoComparisonProps {
   photos: readonly TimelinePhoto[];
   startDate: IsoDate;
-  isStacked: boolean;
 }
 
 /** Shows any two of `photos`, starting with the first and the latest. */
 export function PhotoComparison({
   photos,
   startDate,
-  isStacked,
 }: PhotoComparisonProps): ReactNode {
   const styles = useStyles(createStyles);
+  const { width: windowWidth } = useWindowDimensions();
+  const [isStacked, setIsStacked] = useState(false);
   const [firstIndex, setFirstIndex] = useState(0);
   const [secondIndex, setSecondIndex] = useState(
     Math.max(1, photos.length - 1)
@@ -41,7 +43,27 @@ export function PhotoComparison({
   }
   return (
     <ScrollContent>
-      <View style={[styles.frame, isStacked && styles.stackedFrame]}>
+      <ChipRow>
+        <Chip
+          role="radio"
+          label="Side by side"
+          isSelected={!isStacked}
+          onPress={() => setIsStacked(false)}
+        />
+        <Chip
+          role="radio"
+          label="Stacked"
+          isSelected={isStacked}
+          onPress={() => setIsStacked(true)}
+        />
+      </ChipRow>
+      <View
+        style={[
+          styles.frame,
+          // Taller side-by-side panes would crop most of each photo.
+          isStacked ? styles.stackedFrame : { maxHeight: windowWidth },
+        ]}
+      >
         <View
           style={[
             StyleSheet.absoluteFill,
@@ -78,7 +100,7 @@ export function PhotoComparison({
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    frame: { flexGrow: 1, minHeight: 220, alignItems: 'center' },
+    frame: { flexGrow: 1, minHeight: 210, alignItems: 'center' },
     stackedFrame: { justifyContent: 'center' },
     panes: { gap: SPACING.xs },
     interval: {

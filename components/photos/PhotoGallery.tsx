@@ -27,7 +27,6 @@ const DISMISS_DISTANCE = 90;
 interface PhotoGalleryProps {
   photos: TimelinePhoto[];
   activeIndex: number;
-  /** `Gallery` keeps the callback of its first render, so this must be stable. */
   onIndexChange: (index: number) => void;
   onTap: () => void;
   /** Called once, when the photo is dragged down and released. */
@@ -69,6 +68,8 @@ export function PhotoGallery({
   }, [activeIndex]);
 
   function handleIndexChange(index: number): void {
+    // `Gallery` also reports an unchanged index, which can arrive after a reorder.
+    if (index === galleryIndexRef.current) return;
     galleryIndexRef.current = index;
     onIndexChange(index);
   }

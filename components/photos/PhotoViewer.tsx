@@ -68,7 +68,7 @@ export function PhotoViewer({
         style={styles.gallery}
       >
         <PhotoGallery
-          // Each page keeps the index that it mounted with, so a new order remounts.
+          // A new order remounts, so that no frame shows the old index in the new list.
           key={photos.map(({ id }) => id).join()}
           photos={photos}
           activeIndex={activeIndex}

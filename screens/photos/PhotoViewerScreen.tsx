@@ -11,6 +11,7 @@ export function PhotoViewerScreen({
   navigation,
 }: ScreenProps<'PhotoViewer'>): ReactNode {
   const { plantId, photoId } = route.params;
+
   return (
     <ThemeProvider appearance="dark">
       <StatusBar style="light" />

@@ -4,7 +4,7 @@ import {
 } from '@/domain/photoImport';
 import { formatCount } from '@/utils/numberFormat';
 import { describeError } from '../describeError';
-import { CancelledError } from '../errors';
+import { CancelledError, DatabaseLockedError } from '../errors';
 import type { PhotoImportResult } from '../photoImport.service';
 import { PhotoConversionError, PhotoLimitError } from './errors';
 
@@ -18,6 +18,9 @@ function describeCause(error: unknown): string {
   if (error instanceof PhotoLimitError) return LIMIT_REACHED_MESSAGE;
   if (error instanceof PhotoConversionError)
     return 'A file is damaged, or in a format this phone can’t convert.';
+  // The general text says that nothing changed, but earlier photos are kept.
+  if (error instanceof DatabaseLockedError)
+    return 'Your journal was busy. Try again in a moment.';
   const { title, detail } = describeError(error);
   return `${title}. ${detail}`;
 }
