@@ -47,3 +47,18 @@ export async function openViewer(page) {
   await page.getByRole('button', { name: PHOTO_LABEL_PATTERN }).first().click();
   await page.getByRole('button', { name: 'Share photo' }).waitFor();
 }
+
+/** Imports batches of 50 small files until an empty plant has `photoCount`. */
+export async function fillTimeline(page, photoCount) {
+  const files = Array(50).fill(await buildJpegFile({ width: 32, height: 24 }));
+  for (
+    let importedCount = 50;
+    importedCount <= photoCount;
+    importedCount += 50
+  ) {
+    await importFiles(page, files);
+    await page
+      .getByRole('tab', { name: `Photos ${importedCount}` })
+      .waitFor({ timeout: 60_000 });
+  }
+}

@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import {
   buildJpegFile,
   CORRUPT_FILE,
+  fillTimeline,
   importFiles,
   openPhotoTab,
   openViewer,
@@ -28,7 +30,7 @@ for (const journal of ['sample', 'long']) {
     await expect(page.getByText(/days apart$/)).toBeVisible();
     await captureScreen(page, `photos-${journal}-compare`);
 
-    await pressControl(page, 'Show one above the other');
+    await pressControl(page, 'Stacked', 'radio');
     await captureScreen(page, `photos-${journal}-compare-stacked`);
   });
 
@@ -76,7 +78,11 @@ test('captures a denied permission', async ({ page }) => {
 });
 
 test('captures an import with a corrupt file', async ({ page }) => {
-  const file = await buildJpegFile();
+  const file = {
+    name: 'seedling.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await readFile('dev/photos/02-true-leaves.jpg'),
+  };
   await openPhotoTab(page, 'Market seed', { fault: 'storage-slow' });
   await importFiles(page, [file, file, CORRUPT_FILE, file]);
   await page.getByText('2 of 4').waitFor();
@@ -92,4 +98,24 @@ test('captures an import with full storage', async ({ page }) => {
 
   await expect(page.getByText(/^Not enough storage/)).toBeVisible();
   await captureScreen(page, 'photos-storage-full');
+});
+
+test('captures the warning at 450 photos', async ({ page }) => {
+  await openPhotoTab(page, 'Market seed');
+  await fillTimeline(page, 450);
+
+  await expect(page.getByRole('alert')).toContainText('Room for 50 more');
+  await captureScreen(page, 'photos-limit-warning');
+});
+
+test('captures missing files', async ({ page }) => {
+  await page.addInitScript(() => {
+    URL.createObjectURL = () => 'data:image/jpeg,';
+  });
+  await openPhotoTab(page, 'Big Red');
+  await captureScreen(page, 'photos-missing');
+
+  await openViewer(page);
+  await expect(page.getByText('Photo file is missing').first()).toBeAttached();
+  await captureScreen(page, 'photos-missing-viewer');
 });
