@@ -8,7 +8,6 @@ import { formatBackupContents } from '@/domain/backup';
 import { useExportBackup } from '@/hooks/useExportBackup';
 import type { BackupFile } from '@/services/backup.service';
 import { formatByteCount, formatNumber } from '@/utils/numberFormat';
-import { joinWithDots } from '@/utils/text';
 
 interface BackupReadySheetProps {
   file: BackupFile;
@@ -38,7 +37,7 @@ export function BackupReadySheet({
   return (
     <BottomSheet
       title="Backup ready"
-      subtitle="One more step: choose where to keep it"
+      subtitle={`Now choose where to keep this ${formatByteCount(file.byteCount)} file`}
       onClose={handleClose}
     >
       <SheetBody
@@ -72,7 +71,7 @@ export function BackupReadySheet({
           icon="archive"
           tone="green"
           title={formatBackupContents(file.counts)}
-          subtitle={joinWithDots([file.name, formatByteCount(file.byteCount)])}
+          subtitle={file.name}
         />
 
         <Notice
