@@ -9,28 +9,30 @@ interface BackupSource {
   onProgress: (writtenPhotoCount: number) => Promise<void>;
 }
 
-/** Returns the number of bytes written. */
+/** Encodes through one buffer, which avoids a large allocation for each photo. */
+class TextWriter {
+  writtenByteCount = 0;
+  private readonly encoder = new TextEncoder();
+  private buffer = new Uint8Array();
+
+  constructor(private readonly handle: FileWriteHandle) {}
+
+  writeText(text: string): Promise<void> {
+    const maxByteCount = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
+    if (this.buffer.length < maxByteCount)
+      this.buffer = new Uint8Array(maxByteCount);
+    const { written } = this.encoder.encodeInto(text, this.buffer);
+    this.writtenByteCount += written;
+    return this.handle.writeBytes(this.buffer.subarray(0, written));
+  }
+}
+
 async function writeJson(
   fileSystem: FileSystem,
-  handle: FileWriteHandle,
+  writer: TextWriter,
   { header, photoDirectoryUri, onProgress }: BackupSource
-): Promise<number> {
-  const encoder = new TextEncoder();
-  // Reusing one buffer avoids a large allocation for each photo.
-  let buffer = new Uint8Array();
-  let byteCount = 0;
-  function writeText(text: string): Promise<void> {
-    const maxByteCount = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT;
-    if (buffer.length < maxByteCount) buffer = new Uint8Array(maxByteCount);
-    const { written } = encoder.encodeInto(text, buffer);
-    byteCount += written;
-    return handle.writeBytes(buffer.subarray(0, written));
-  }
-
-  const unclosedHeaderJson = JSON.stringify(header).slice(0, -1);
-  await writeText(`${unclosedHeaderJson},"photos":[`);
-  await onProgress(0);
-  for (const [index, { fileName }] of header.data.photos.entries()) {
+): Promise<void> {
+  async function writePayload(fileName: string): Promise<void> {
     const fileUri = photoDirectoryUri + fileName;
     // base64 is read on a native thread while this thread computes the MD5.
     const [base64, md5] = await Promise.all([
@@ -40,16 +42,22 @@ async function writeJson(
     if (md5 === null) throw new Error(`photo file ${fileName} is unreadable`);
 
     // None of these values can contain a character that JSON escapes.
-    const separator = index === 0 ? '' : ',';
-    await writeText(
-      `${separator}{"fileName":"${fileName}","md5":"${md5}","base64":"`
+    await writer.writeText(
+      `{"fileName":"${fileName}","md5":"${md5}","base64":"`
     );
-    await writeText(base64);
-    await writeText('"}');
+    await writer.writeText(base64);
+    await writer.writeText('"}');
+  }
+
+  const unclosedHeaderJson = JSON.stringify(header).slice(0, -1);
+  await writer.writeText(`${unclosedHeaderJson},"photos":[`);
+  await onProgress(0);
+  for (const [index, { fileName }] of header.data.photos.entries()) {
+    if (index > 0) await writer.writeText(',');
+    await writePayload(fileName);
     await onProgress(index + 1);
   }
-  await writeText(']}');
-  return byteCount;
+  await writer.writeText(']}');
 }
 
 /**
@@ -64,11 +72,10 @@ export async function writeBackupFile(
   const partialFileUri = `${fileUri}.partial`;
   try {
     const handle = await fileSystem.openWriteHandle(partialFileUri);
-    const byteCount = await writeJson(fileSystem, handle, source).finally(() =>
-      handle.close()
-    );
+    const writer = new TextWriter(handle);
+    await writeJson(fileSystem, writer, source).finally(() => handle.close());
     await fileSystem.moveFile(partialFileUri, fileUri);
-    return byteCount;
+    return writer.writtenByteCount;
   } catch (error) {
     // A failed delete must not replace `error`. The next backup retries it.
     await Promise.allSettled([fileSystem.deleteFile(partialFileUri)]);
