@@ -6,11 +6,14 @@ const STARTUP_DELAY_MS = 3000;
 
 /** Deletes the photo files that an interrupted import, delete or restore left. */
 export function useStorageReconciliation(): void {
-  const { photoStorage } = useServices();
+  const { photoImport, photoStorage } = useServices();
 
   useEffect(() => {
     const timer = setTimeout(() => {
-      photoStorage.reconcileStorage().catch((error: unknown) => {
+      Promise.all([
+        photoImport.deleteTemporaryFiles(),
+        photoStorage.reconcileStorage(),
+      ]).catch((error: unknown) => {
         console.warn(
           'reconcileStorage failed; it runs again at next launch',
           error
@@ -18,5 +21,5 @@ export function useStorageReconciliation(): void {
       });
     }, STARTUP_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [photoStorage]);
+  }, [photoImport, photoStorage]);
 }

@@ -8,7 +8,7 @@ import { useToday } from '@/contexts/TodayContext';
 import { calculateHarvestTotals, type Harvest } from '@/domain/harvest';
 import { formatPlantDay, type PlantSummary } from '@/domain/plant';
 import { getStageLabel } from '@/domain/stage';
-import { formatWeight } from '@/domain/weight';
+import { formatTotalWeight } from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
 import { STAGE_TONES } from '@/theme/tokens';
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
@@ -35,7 +35,7 @@ export function CultivarPlantRow({
     plant.archived
       ? `Started ${getYear(plant.startDate)}`
       : formatPlantDay(plant.startDate, today),
-    weightG > 0 && `${formatWeight(weightG, weightUnit)} picked`,
+    weightG > 0 && `${formatTotalWeight(weightG, weightUnit)} picked`,
   ];
 
   return (

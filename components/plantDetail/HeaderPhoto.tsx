@@ -12,7 +12,7 @@ export function HeaderPhoto({ uri }: { uri: string }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <>
-      <PhotoImage uri={uri} style={StyleSheet.absoluteFill} />
+      <PhotoImage isFullResolution uri={uri} style={StyleSheet.absoluteFill} />
       <LinearGradient
         colors={[applyOpacity(pageColor, 0.85), applyOpacity(pageColor, 0)]}
         style={{ height: insets.top * 2 }}

@@ -66,6 +66,7 @@ export function PlantDetail({
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.type}
+        drawDistance={250}
         maintainVisibleContentPosition={{ disabled: true }}
         onScroll={handleScroll}
         scrollEventThrottle={16}

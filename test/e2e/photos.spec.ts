@@ -140,7 +140,7 @@ test.describe('an import of real JPEG files', () => {
     ).toHaveCount(2);
   });
 
-  test('mounts at most 60 images of 500 while scrolling', async ({ page }) => {
+  test('mounts at most 60 images of 500', async ({ page }) => {
     test.slow();
     await fillTimeline(page, 500);
     const imageCounts = [];
@@ -149,10 +149,20 @@ test.describe('an import of real JPEG files', () => {
       imageCounts.push(await page.locator('img[src^="blob:"]').count());
     }
 
+    await pressControl(page, 'Dismiss message');
+    await pressControl(page, 'Compare');
+    await recordImageCount();
+    await pressControl(page, 'Back');
     for (const distance of [900, 5000, 30_000, -8000]) {
       await scrollDown(page, distance);
       await recordImageCount();
     }
+    await page
+      .getByRole('button', { name: PHOTO_LABEL_PATTERN })
+      .first()
+      .dispatchEvent('click');
+    await page.getByText(/^\d+ of 500$/).waitFor();
+    await recordImageCount();
 
     expect(Math.min(...imageCounts)).toBeGreaterThan(10);
     expect(Math.max(...imageCounts)).toBeLessThanOrEqual(60);

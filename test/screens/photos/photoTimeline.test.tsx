@@ -185,6 +185,16 @@ describe('the explanation of a denied permission', () => {
   });
 });
 
+it('deletes a picker copy after the next start', async () => {
+  adapters.photoPicker.selection = [{}];
+  await adapters.photoPicker.pickPhotos(1);
+
+  await renderApp(adapters);
+  await advanceTime(5000);
+
+  expect(adapters.fileSystem.files.size).toBe(0);
+});
+
 it('deletes a file without a row after the next start', async () => {
   await journal.addPhoto(plant);
   await adapters.connection.executeScript('DELETE FROM photos');
