@@ -11,6 +11,7 @@ const previewOptionsSchema = z.object({
   fault: z
     .enum([
       'photos-denied',
+      'render-error',
       'sharing-unavailable',
       'storage-full',
       'storage-slow',

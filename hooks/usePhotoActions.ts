@@ -1,10 +1,10 @@
-import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { TimelinePhoto } from '@/domain/photoTimeline';
 import type { ErrorDescription } from '@/services/describeError';
 import type { ShareFailure } from '@/services/photo.service';
 import { formatDate, type IsoDate } from '@/utils/isoDate';
 import { useAction } from './useAction';
+import { useConfirmDelete } from './useConfirmDelete';
 import {
   useDeletePhoto,
   useSharePhoto,
@@ -31,7 +31,7 @@ interface PhotoActions {
 /** Returns the viewer's event handlers for `photo`. Each shows its own outcome. */
 export function usePhotoActions(photo: TimelinePhoto): PhotoActions {
   const showToast = useShowToast();
-  const requestConfirmation = useRequestConfirmation();
+  const confirmDelete = useConfirmDelete('photo');
   const sharePhoto = useSharePhoto();
   const updateCaptureDate = useUpdateCaptureDate();
   const deletePhoto = useDeletePhoto();
@@ -57,13 +57,9 @@ export function usePhotoActions(photo: TimelinePhoto): PhotoActions {
   });
 
   const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      title: 'Delete this photo?',
-      message: `The photo of ${formatDate(photo.date)} will be deleted from Ristra for good. Your phone’s photo library isn’t touched.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDelete(
+      `The photo of ${formatDate(photo.date)} will be deleted from Ristra for good. Your phone’s photo library isn’t touched.`
+    );
     if (!isConfirmed) return;
     await deletePhoto(photo.id);
     showToast({ status: 'success', title: 'Photo deleted' });

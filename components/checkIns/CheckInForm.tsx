@@ -3,16 +3,20 @@ import { FormProvider, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/dates/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { DeleteRecordButton } from '@/components/plantDetail/DeleteRecordButton';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { Care, CheckIn } from '@/domain/checkIn';
 import type { CheckInFormOutput } from '@/domain/checkInForm';
 import { getWeekNumber, type PlantSummary } from '@/domain/plant';
-import { useCreateCheckIns, useUpdateCheckIn } from '@/hooks/useCheckIns';
+import {
+  useCreateCheckIns,
+  useDeleteCheckIns,
+  useUpdateCheckIn,
+} from '@/hooks/useCheckIns';
 import { useFormScreen } from '@/hooks/useFormScreen';
 import { joinWithDots } from '@/utils/text';
 import { CareSection } from './CareSection';
-import { DeleteCheckInButton } from './DeleteCheckInButton';
 import { GrowthSection } from './GrowthSection';
 import { PestSection } from './PestSection';
 import { SameWeekNotice } from './SameWeekNotice';
@@ -40,6 +44,7 @@ export function CheckInForm({
   const showToast = useShowToast();
   const createCheckIns = useCreateCheckIns();
   const updateCheckIn = useUpdateCheckIn();
+  const deleteCheckIns = useDeleteCheckIns();
   // Without this copy, the closing form would warn of the check-in it just saved.
   const [initialCheckIns] = useState(checkIns);
   const checkIn = initialCheckIns.find(({ id }) => id === checkInId);
@@ -78,8 +83,10 @@ export function CheckInForm({
         saveLabel="Save check-in"
         headerAction={
           checkIn && (
-            <DeleteCheckInButton
-              checkIn={checkIn}
+            <DeleteRecordButton
+              recordName="check-in"
+              date={checkIn.date}
+              deleteRecord={() => deleteCheckIns([checkIn.id])}
               onDeleted={() => exitForm(onDone)}
             />
           )

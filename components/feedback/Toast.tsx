@@ -10,6 +10,9 @@ import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 
+// The toast clears the header, so that Back stays within reach.
+const HEADER_HEIGHT = 66;
+
 export interface ToastMessage {
   status: 'success' | 'warning' | 'error';
   title: string;
@@ -44,7 +47,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
   return (
     <Animated.View
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + SPACING.xs }]}
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}
     >
       <View accessible role="alert" style={styles.message}>
         <ListRow {...STATUS_ICONS[status]} title={title} subtitle={detail} />

@@ -5,11 +5,10 @@ import { DateField } from '@/components/dates/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Toggle } from '@/components/forms/Toggle';
 import { FormScreen } from '@/components/layout/FormScreen';
+import { DeleteRecordButton } from '@/components/plantDetail/DeleteRecordButton';
 import { Card } from '@/components/ui/Card';
-import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Harvest } from '@/domain/harvest';
@@ -19,7 +18,6 @@ import {
   type HarvestFormOutput,
 } from '@/domain/harvestForm';
 import type { Plant } from '@/domain/plant';
-import { useAction } from '@/hooks/useAction';
 import { useFormScreen } from '@/hooks/useFormScreen';
 import {
   useCreateHarvest,
@@ -27,7 +25,6 @@ import {
   useUpdateHarvest,
 } from '@/hooks/useHarvests';
 import { SPACING } from '@/theme/tokens';
-import { formatDate } from '@/utils/isoDate';
 import { HeatRatingSection } from './HeatRatingSection';
 import { PickedSection } from './PickedSection';
 
@@ -46,7 +43,6 @@ export function HarvestForm({
   onDone,
 }: HarvestFormProps): ReactNode {
   const showToast = useShowToast();
-  const requestConfirmation = useRequestConfirmation();
   const createHarvest = useCreateHarvest();
   const updateHarvest = useUpdateHarvest();
   const deleteHarvest = useDeleteHarvest();
@@ -73,20 +69,6 @@ export function HarvestForm({
     onSaved: onDone,
   });
 
-  const [confirmAndDelete] = useAction(async ({ id, date }: Harvest) => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      title: 'Delete this harvest?',
-      message: `The harvest of ${formatDate(date)} will be deleted for good.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await deleteHarvest(id);
-    showToast({ status: 'success', title: 'Harvest deleted' });
-    exitForm(onDone);
-  });
-
   return (
     <FormScreen
       {...screenProps}
@@ -95,11 +77,11 @@ export function HarvestForm({
       saveLabel="Save harvest"
       headerAction={
         harvest && (
-          <IconButton
-            icon="trash-outline"
-            label="Delete harvest"
-            variant="dangerText"
-            onPress={() => confirmAndDelete(harvest)}
+          <DeleteRecordButton
+            recordName="harvest"
+            date={harvest.date}
+            deleteRecord={() => deleteHarvest(harvest.id)}
+            onDeleted={() => exitForm(onDone)}
           />
         )
       }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
 import { SPACING } from '@/theme/tokens';
 import { FIXED_LAYOUT_FONT_SCALE } from '@/theme/typography';
+import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -21,6 +22,7 @@ export function PageHeader({
   children,
 }: PageHeaderProps): ReactNode {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowLayout();
   return (
     <View style={styles.header}>
       {onBack && (
@@ -34,7 +36,7 @@ export function PageHeader({
       <View style={styles.titles}>
         <AppText
           role="heading"
-          variant="pageTitle"
+          variant={onBack && isNarrow ? 'dialogTitle' : 'pageTitle'}
           numberOfLines={2}
           maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         >

@@ -3,13 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { ExportCsvSheet } from '@/components/csv/ExportCsvSheet';
 import { MenuSheet, type MenuItem } from '@/components/layout/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
 import { useShowToast } from '@/contexts/ToastContext';
 import { findCultivar } from '@/domain/cultivarCatalog';
 import { formatRecordCounts, type RecordCounts } from '@/domain/journal';
 import type { Plant } from '@/domain/plant';
 import { useAction } from '@/hooks/useAction';
 import { useArchiveWithUndo } from '@/hooks/useArchiveWithUndo';
+import { useConfirmDelete } from '@/hooks/useConfirmDelete';
 import { useDeletePlant } from '@/hooks/usePlants';
 import { useRecordCounts } from '@/hooks/useRecordCounts';
 import { joinWithAnd } from '@/utils/text';
@@ -32,7 +32,7 @@ function formatDeleteMessage(
 export function PlantMenuButton({ plant }: { plant: Plant }): ReactNode {
   const navigation = useNavigation();
   const showToast = useShowToast();
-  const requestConfirmation = useRequestConfirmation();
+  const confirmDelete = useConfirmDelete('plant');
   const deletePlant = useDeletePlant();
   const { data: counts } = useRecordCounts(plant.id);
   const [openSheet, setOpenSheet] = useState<'menu' | 'export' | null>(null);
@@ -40,13 +40,9 @@ export function PlantMenuButton({ plant }: { plant: Plant }): ReactNode {
 
   const [setArchived] = useAction(useArchiveWithUndo());
   const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      title: 'Delete this plant?',
-      message: formatDeleteMessage(plant.nickname, counts),
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDelete(
+      formatDeleteMessage(plant.nickname, counts)
+    );
     if (!isConfirmed) return;
     await deletePlant(plant.id);
     showToast({ status: 'success', title: 'Plant deleted' });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { NoMatchesState } from '@/components/feedback/NoMatchesState';
@@ -23,6 +24,7 @@ export function NoVisiblePlantsState({
 }: {
   filterState: PlantFilterState;
 }): ReactNode {
+  const navigation = useNavigation();
   const { filters, plantsInScope, plantsByGroup, updateFilters, clearFilters } =
     filterState;
 
@@ -62,6 +64,11 @@ export function NoVisiblePlantsState({
       title="All your plants are archived"
       message="Add a plant to start a new season, or look back at the last one."
     >
+      <Button
+        label="Add plant"
+        icon="add"
+        onPress={() => navigation.navigate('PlantForm', {})}
+      />
       <Button
         label="Show archived plants"
         variant="secondary"

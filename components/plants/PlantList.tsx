@@ -98,7 +98,7 @@ export function PlantList({
           onSaved={exitSelection}
         />
       ) : (
-        <AddPlantButton />
+        visiblePlants.length > 0 && <AddPlantButton />
       )}
       {checkInPlants && (
         <QuickCheckInSheet

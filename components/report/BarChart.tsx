@@ -55,7 +55,9 @@ export function BarChart({ values, formatValue }: BarChartProps): ReactNode {
               height={barHeight + BAR_RADIUS}
               rx={BAR_RADIUS}
               fill={
-                value === maxValue ? colors.accent.main : colors.primary.main
+                index === values.indexOf(maxValue)
+                  ? colors.accent.main
+                  : colors.primary.main
               }
             />
             {hasLabels && (

@@ -4,7 +4,6 @@ import { DateSheet } from '@/components/dates/DateSheet';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { useRequestConfirmation } from '@/contexts/ConfirmationContext';
 import { useToday } from '@/contexts/TodayContext';
 import {
   getStageLabel,
@@ -12,6 +11,7 @@ import {
   type StagePeriod,
 } from '@/domain/stage';
 import { useAction } from '@/hooks/useAction';
+import { useConfirmDelete } from '@/hooks/useConfirmDelete';
 import {
   useDeleteStageChange,
   useUpdateStageChangeDate,
@@ -31,20 +31,16 @@ export function StageHistoryRow({
   startDate,
 }: StageHistoryRowProps): ReactNode {
   const today = useToday();
-  const requestConfirmation = useRequestConfirmation();
+  const confirmDelete = useConfirmDelete('stage');
   const deleteStageChange = useDeleteStageChange();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const label = getStageLabel(change.to);
 
   const [saveDate] = useAction(useUpdateStageChangeDate());
   const [confirmAndDelete] = useAction(async () => {
-    const isConfirmed = await requestConfirmation({
-      icon: 'trash-outline',
-      title: 'Delete this stage?',
-      message: `${label}, from ${formatDate(change.date)}, will be removed from the history.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDelete(
+      `${label}, from ${formatDate(change.date)}, will be removed from the history.`
+    );
     if (isConfirmed) await deleteStageChange(change.id);
   });
 

@@ -47,6 +47,11 @@ export function createBrowserAdapters({
   if (fault === 'storage-slow') fileSystem.latencyMs = 1500;
   if (fault === 'storage-full')
     fileSystem.getAvailableByteCount = async () => 0;
+  if (fault === 'render-error') {
+    fileSystem.getImageSource = () => {
+      throw new Error('simulated render error');
+    };
+  }
   let isPhotoPermissionGranted = fault !== 'photos-denied';
 
   return {

@@ -7,6 +7,8 @@ export interface PlantPlan {
   fields: Pick<Plant, 'nickname' | 'cultivarId' | 'location'> & Partial<Plant>;
   ageDays: number;
   daysSinceCheckIn: number;
+  /** Added to the cultivar's days to first ripe fruit. */
+  delayDays?: number;
   photoCount?: number;
   maxCheckInCount?: number;
   maxHarvestCount?: number;
@@ -78,7 +80,8 @@ export const SAMPLE_PLANS: PlantPlan[] = [
       cultivarId: 'red-rocoto',
       location: 'Patio',
     },
-    ageDays: 172,
+    ageDays: 199,
+    delayDays: 30,
     daysSinceCheckIn: 9,
   },
   {
@@ -107,7 +110,8 @@ export const SAMPLE_PLANS: PlantPlan[] = [
       location: 'Greenhouse',
       medium: 'coco',
     },
-    ageDays: 160,
+    ageDays: 192,
+    delayDays: 100,
     daysSinceCheckIn: 10,
   },
   {

@@ -57,7 +57,7 @@ export function simulatePlant(
   const cultivar = findCultivar(fields.cultivarId);
   const plantId = random.createUuid();
   const startDate = addDaysToDate(today, -ageDays);
-  const ripeDay = 60 + (cultivar?.daysToMaturity ?? 80);
+  const ripeDay = 60 + (cultivar?.daysToMaturity ?? 80) + (plan.delayDays ?? 0);
   const lastRecordDay = ageDays - plan.daysSinceCheckIn;
   const podWeightG = 1.4 * (cultivar?.podLengthCm ?? 5);
   const heatRating = Math.max(

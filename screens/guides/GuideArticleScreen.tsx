@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ArticleContent } from '@/components/guides/ArticleContent';
-import { HeroToolbar, useScrollOffset } from '@/components/layout/HeroToolbar';
+import { HeroScreen } from '@/components/layout/HeroScreen';
 import { PageHeader } from '@/components/layout/PageHeader';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollContent } from '@/components/layout/ScrollContent';
 import { Button } from '@/components/ui/Button';
 import { findGuideArticle } from '@/domain/guideCatalog';
 import type { ScreenProps } from '@/navigation/routes';
-import { SPACING } from '@/theme/tokens';
 
 export function GuideArticleScreen({
   route,
   navigation,
 }: ScreenProps<'GuideArticle'>): ReactNode {
-  const insets = useSafeAreaInsets();
-  const { scrollOffset, handleScroll } = useScrollOffset();
   const article = findGuideArticle(route.params.articleId);
 
   if (!article) {
@@ -43,21 +38,8 @@ export function GuideArticleScreen({
   }
 
   return (
-    <Screen isEdgeToEdge>
-      <HeroToolbar
-        title={article.title}
-        scrollOffset={scrollOffset}
-        onBack={navigation.goBack}
-      />
-      <ScrollView
-        onScroll={handleScroll}
-        scrollEventThrottle={16}
-        contentContainerStyle={{
-          paddingBottom: insets.bottom + SPACING.gutter,
-        }}
-      >
-        <ArticleContent article={article} />
-      </ScrollView>
-    </Screen>
+    <HeroScreen title={article.title} onBack={navigation.goBack}>
+      <ArticleContent article={article} />
+    </HeroScreen>
   );
 }

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import {
   captureScreen,
+  enterText,
   openPreview,
   pressControl,
   scrollDown,
@@ -32,4 +33,26 @@ test('captures the report’s sheets', async ({ page }) => {
   await pressControl(page, /^Orange Habanero, /);
   await expect(page.getByText('2 plants · Last 12 months')).toBeVisible();
   await captureScreen(page, 'report-plants');
+});
+
+test('captures the report of a new journal', async ({ page }) => {
+  await openPreview(page, { journal: 'empty' });
+  await pressControl(page, 'Add plant');
+  await enterText(page, 'Cultivar', 'Fresno');
+  await pressControl(page, /^Fresno, /);
+  await pressControl(page, 'Save plant');
+  await pressControl(page, 'Dismiss message');
+  await pressControl(page, 'Back');
+  await pressControl(page, 'Season report');
+  await captureScreen(page, 'report-no-harvest');
+
+  await pressControl(page, /^Fresno, /);
+  await pressControl(page, 'Fresno, No harvests');
+  await pressControl(page, 'Harvest');
+  await enterText(page, 'Total weight', '93.5');
+  await pressControl(page, 'Save harvest');
+  await pressControl(page, 'Dismiss message');
+  await pressControl(page, 'Back');
+  await expect(page.getByLabel('Harvested: 93.5 g')).toBeVisible();
+  await captureScreen(page, 'report-one-harvest');
 });
