@@ -61,6 +61,11 @@ const importZones = [
 
 const phoneSyntaxRules = [
   {
+    selector:
+      'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+    message: 'A phone renders strings only inside a text component.',
+  },
+  {
     selector: 'MemberExpression[property.name="toSorted"]',
     message: 'Hermes lacks toSorted. Use [...items].sort().',
   },

@@ -1,5 +1,6 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { CheckInFormScreen } from '@/screens/checkIns/CheckInFormScreen';
 import { GuideArticleScreen } from '@/screens/guides/GuideArticleScreen';
@@ -12,6 +13,7 @@ import { PlantDetailScreen } from '@/screens/plants/PlantDetailScreen';
 import { PlantFormScreen } from '@/screens/plants/PlantFormScreen';
 import { SeasonReportScreen } from '@/screens/report/SeasonReportScreen';
 import { AboutScreen } from '@/screens/settings/AboutScreen';
+import { SPACING } from '@/theme/tokens';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -21,6 +23,10 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      screenListeners={{
+        focus: () => Keyboard.dismiss(),
+        gestureStart: () => Keyboard.dismiss(),
+      }}
       screenOptions={{
         headerShown: false,
         cardStyle: { flex: 1 },
@@ -28,6 +34,12 @@ export function RootNavigator(): ReactNode {
         // then measures each row as 0, mounts them all and loses its position.
         detachPreviousScreen: false,
         animation: isMotionReduced ? 'none' : undefined,
+        // The default is false when `animation` is 'none'.
+        gestureEnabled: Platform.OS === 'ios',
+        // The default of 50 overlaps the heat slider's thumb at rating 0.
+        gestureResponseDistance: SPACING.xl,
+        // The default handling refocuses the input under the discard dialog.
+        keyboardHandlingEnabled: false,
       }}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -31,7 +31,7 @@ export function GuideSearchResults({
 
   return (
     <>
-      <AppText variant="label" aria-live="polite">
+      <AppText variant="label" accessibilityLiveRegion="polite">
         {formatCount(articles.length, 'match', 'matches')}
       </AppText>
       {articles.map(article => (

@@ -80,7 +80,8 @@ export function HeatSlider({ value, onChange }: HeatSliderProps): ReactNode {
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // iOS maps `role="slider"` to no accessibility trait.
+        accessibilityRole="adjustable"
         aria-label="Heat rating"
         aria-valuetext={
           value === null ? 'Not rated' : `${value} of ${MAX_HEAT_RATING}`

@@ -43,7 +43,11 @@ export function PageHeader({
           {title}
         </AppText>
         {subtitle ? (
-          <AppText color={colors.text.caption} numberOfLines={2}>
+          <AppText
+            color={colors.text.caption}
+            numberOfLines={2}
+            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+          >
             {subtitle}
           </AppText>
         ) : null}

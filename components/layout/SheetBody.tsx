@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '@/theme/tokens';
 import { SheetFooter } from './SheetFooter';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 
 interface SheetBodyProps {
   /** Buttons that stay visible below the scrolling `children`. */
@@ -10,13 +11,21 @@ interface SheetBodyProps {
 }
 
 export function SheetBody({ footer, children }: SheetBodyProps): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const { contentProps, handleViewportLayout } = useFocusedFieldScroll(offset =>
+    scrollViewRef.current?.scrollTo({ y: offset, animated: false })
+  );
+
   return (
     <>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        ref={scrollViewRef}
+        onLayout={handleViewportLayout}
       >
-        {children}
+        <View {...contentProps} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer ? <SheetFooter>{footer}</SheetFooter> : null}
     </>

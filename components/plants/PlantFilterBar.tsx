@@ -31,7 +31,11 @@ export function PlantFilterBar({
       />
       <PlantFilterChips filterState={filterState} />
       {visiblePlants.length < plantsInScope.length && (
-        <AppText variant="caption" aria-live="polite" style={styles.count}>
+        <AppText
+          variant="caption"
+          accessibilityLiveRegion="polite"
+          style={styles.count}
+        >
           {`Showing ${formatNumber(visiblePlants.length)} of ${scopeText}`}
         </AppText>
       )}

@@ -31,7 +31,6 @@ export function PlantFilterChips({
       )}
       {filters.location !== null && (
         <View style={styles.locationChip}>
-          {' '}
           <Chip
             role="checkbox"
             isSelected

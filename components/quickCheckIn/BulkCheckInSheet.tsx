@@ -1,12 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { CareSection } from '@/components/checkIns/CareSection';
 import { ChoiceChips } from '@/components/forms/ChoiceChips';
 import { BottomSheet } from '@/components/layout/BottomSheet';
 import { SheetFooter } from '@/components/layout/SheetFooter';
+import { useFocusedFieldScroll } from '@/components/layout/useFocusedFieldScroll';
 import { Button } from '@/components/ui/Button';
 import { useToday } from '@/contexts/TodayContext';
 import { careFormSchema, getCareFormValues } from '@/domain/careForm';
@@ -52,6 +53,10 @@ export function BulkCheckInSheet({
     resolver: zodResolver(careFormSchema),
     defaultValues: { ...getCareFormValues(), watered: true },
   });
+  const listRef = useRef<FlashListRef<PlantSummary>>(null);
+  const { contentProps, handleViewportLayout } = useFocusedFieldScroll(offset =>
+    listRef.current?.scrollToOffset({ offset, animated: false })
+  );
   const hasEdits = sharedCareForm.formState.isDirty || uncheckedIds.length > 0;
   const partition = partitionPlants(plants, careSource, today);
   const checkedPlants = partition.eligible.filter(
@@ -80,6 +85,8 @@ export function BulkCheckInSheet({
       onClose={requestClose}
     >
       <FlashList
+        ref={listRef}
+        onLayout={handleViewportLayout}
         data={plants}
         keyExtractor={plant => plant.id}
         renderItem={({ item: plant }) => (
@@ -94,7 +101,7 @@ export function BulkCheckInSheet({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.listContent}
         ListHeaderComponent={
-          <View style={styles.listHeader}>
+          <View {...contentProps} style={styles.listHeader}>
             <ChoiceChips
               options={CARE_SOURCES}
               value={careSource}

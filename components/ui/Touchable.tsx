@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -23,7 +24,8 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   return (
     <Pressable
-      role={role}
+      // iOS maps `role="tab"` to no accessibility trait.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       disabled={disabled}
       style={({ pressed }) => [

@@ -25,3 +25,25 @@ test('moves the focus from the feed name to its strength on Enter', async ({
     page.getByRole('textbox', { name: 'Feed strength' })
   ).toBeFocused();
 });
+
+for (const [sheetName, controls] of [
+  ['Quick check-in', [['Check in Big Red']]],
+  [
+    'Check in all',
+    [['Check in all'], ['Same for all', 'radio'], ['Fed', 'switch']],
+  ],
+]) {
+  test(`keeps the focused field visible when ${sheetName} shrinks`, async ({
+    page,
+  }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+    await openPreview(page);
+    for (const control of controls) await pressControl(page, ...control);
+    const field = page.getByRole('textbox', { name: 'Feed strength' });
+    await field.click();
+
+    await page.setViewportSize({ width: 320, height: 308 });
+
+    await expect(field).toBeInViewport({ ratio: 1 });
+  });
+}

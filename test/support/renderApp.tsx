@@ -5,7 +5,14 @@ import {
   screen,
   userEvent,
 } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { App } from '@/App';
+
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function getTab(name) {
+  return screen.getByRole(TAB_ROLE, { name });
+}
 
 /** Advances the fake timers and runs the promises and renders that follow. */
 export async function advanceTime(durationMs = 100) {
@@ -30,7 +37,9 @@ export async function pressElement(element) {
 
 /** Presses the visible control that has the accessible `name` and `role`. */
 export async function pressControl(name, role = 'button') {
-  await pressElement(await screen.findByRole(role, { name }));
+  await pressElement(
+    await screen.findByRole(role === 'tab' ? TAB_ROLE : role, { name })
+  );
 }
 
 /** Replaces the text of the field that has `label`. */

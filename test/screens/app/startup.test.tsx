@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '@/test/support/renderApp';
+import { getTab, pressControl, renderApp } from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 
 it('opens on the Plants tab', async () => {
@@ -7,7 +7,7 @@ it('opens on the Plants tab', async () => {
 
   await renderApp(adapters);
 
-  expect(screen.getByRole('tab', { name: 'Plants' })).toBeSelected();
+  expect(getTab('Plants')).toBeSelected();
 });
 
 it.each(['Library', 'Guides', 'Settings'])(
@@ -56,5 +56,5 @@ it('opens the journal on Retry after the database failed to open', async () => {
 
   await pressControl('Retry');
 
-  expect(screen.getByRole('tab', { name: 'Plants' })).toBeSelected();
+  expect(getTab('Plants')).toBeSelected();
 });

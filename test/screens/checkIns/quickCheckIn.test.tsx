@@ -1,5 +1,10 @@
 import { screen, userEvent } from '@testing-library/react-native';
-import { enterText, pressControl, renderApp } from '@/test/support/renderApp';
+import {
+  enterText,
+  getTab,
+  pressControl,
+  renderApp,
+} from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 
 let journal;
@@ -100,7 +105,7 @@ describe('a plant with last care', () => {
       await pressControl(/^Full check-in/);
       await pressControl('Save check-in');
 
-      expect(screen.getByRole('tab', { name: 'Check-ins 2' })).toBeSelected();
+      expect(getTab('Check-ins 2')).toBeSelected();
     });
   });
 });

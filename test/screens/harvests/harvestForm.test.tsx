@@ -3,6 +3,7 @@ import { adjustHeatSlider } from '@/test/support/heatSlider';
 import {
   advanceTime,
   enterText,
+  getTab,
   openPlant,
   pressControl,
   renderApp,
@@ -49,7 +50,7 @@ describe('a new harvest', () => {
   it('returns to the Harvests tab', async () => {
     await pressControl('Save harvest');
 
-    expect(screen.getByRole('tab', { name: 'Harvests 1' })).toBeSelected();
+    expect(getTab('Harvests 1')).toBeSelected();
   });
 
   it('stores a blank weight as 0', async () => {

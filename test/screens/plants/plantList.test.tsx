@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { chooseSheetOption, listCardNicknames } from '@/test/support/plantList';
-import { enterText, pressControl, renderApp } from '@/test/support/renderApp';
+import {
+  enterText,
+  getTab,
+  pressControl,
+  renderApp,
+} from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 import { PlantService } from '@/services/plant.service';
 
@@ -16,7 +21,7 @@ describe('an empty journal', () => {
 
     await pressControl('Browse the library');
 
-    expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected();
+    expect(getTab('Library')).toBeSelected();
   });
 
   it('shows no welcome state while the plants load', async () => {

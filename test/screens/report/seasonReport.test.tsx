@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { pressControl, renderApp } from '@/test/support/renderApp';
+import { getTab, pressControl, renderApp } from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 
 let journal;
@@ -81,5 +81,5 @@ it('opens a plant from its cultivar’s row', async () => {
   await pressControl('Carolina Reaper, 100 g');
   await pressControl('Big Red, 100 g · 10 fruit');
 
-  expect(screen.getByRole('tab', { name: 'Harvests 1' })).toBeSelected();
+  expect(getTab('Harvests 1')).toBeSelected();
 });
