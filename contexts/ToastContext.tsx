@@ -1,6 +1,7 @@
 import {
   createContext,
   useEffect,
+  useMemo,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -13,14 +14,21 @@ import { useRequiredContext } from './useRequiredContext';
 const SHORT_TIMEOUT_MS = 2500;
 const LONG_TIMEOUT_MS = 8000;
 
-type ShowToast = (message: ToastMessage) => void;
+interface ToastControls {
+  showToast: (message: ToastMessage) => void;
+  hideToast: () => void;
+}
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ToastContext = createContext<ToastControls | null>(null);
 
 /** Shows one toast at a time. A success toast also gives haptic feedback. */
 export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   const { haptics } = useAdapters();
   const [message, setMessage] = useState<ToastMessage | null>(null);
+  const controls = useMemo(
+    () => ({ showToast: setMessage, hideToast: () => setMessage(null) }),
+    []
+  );
 
   useEffect(() => {
     if (message === null) return undefined;
@@ -38,15 +46,17 @@ export function ToastProvider({ children }: PropsWithChildren): ReactNode {
   }, [message, haptics]);
 
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={controls}>
       {children}
-      {message && (
-        <Toast message={message} onDismiss={() => setMessage(null)} />
-      )}
+      {message && <Toast message={message} onDismiss={controls.hideToast} />}
     </ToastContext>
   );
 }
 
-export function useShowToast(): ShowToast {
-  return useRequiredContext(ToastContext, 'ToastProvider');
+export function useShowToast(): ToastControls['showToast'] {
+  return useRequiredContext(ToastContext, 'ToastProvider').showToast;
+}
+
+export function useHideToast(): ToastControls['hideToast'] {
+  return useRequiredContext(ToastContext, 'ToastProvider').hideToast;
 }

@@ -18,12 +18,25 @@ export function findCultivar(cultivarId: string | null): Cultivar | undefined {
   return cultivarId === null ? undefined : cultivarsById.get(cultivarId);
 }
 
-/** Matches names and aliases, ignoring case and accents. Keeps catalog order. */
-export function searchCultivars(query: string): Cultivar[] {
+function findMatches(query: string): Cultivar[] {
   const isMatch = createSearchMatcher(query);
   return searchIndex
     .filter(entry => isMatch(entry.foldedText))
     .map(entry => entry.cultivar);
+}
+
+/** Drops words such as "pepper" and plural endings, and splits "7pot". */
+function simplifyQuery(query: string): string {
+  return foldText(query)
+    .replace(/\b(chile|chill?i|pepper)(e?s)?\b/g, '')
+    .replace(/s\b/g, '')
+    .replace(/(\d)([a-z])/g, '$1 $2');
+}
+
+/** Matches names and aliases, ignoring case and accents. Keeps catalog order. */
+export function searchCultivars(query: string): Cultivar[] {
+  const matches = findMatches(query);
+  return matches.length > 0 ? matches : findMatches(simplifyQuery(query));
 }
 
 /** Returns the alias that best explains why `query` matches, unless the name does. */

@@ -33,6 +33,7 @@ export function createTextSchema(maxLength: number): z.ZodString {
 export function createNumberTextSchema(
   unit?: string
 ): z.ZodType<number | null, string> {
+  const invalidMessage = unit ? `Enter a number, in ${unit}` : 'Enter a number';
   return z.string().transform((text, context) => {
     const result = parseNumberInput(text, unit);
     if (result.status === 'blank') return null;
@@ -41,7 +42,7 @@ export function createNumberTextSchema(
     context.addIssue(
       result.status === 'ambiguous'
         ? `“${text.trim()}” can be read two ways. Type ${result.groupedValue} or ${formatNumberInput(result.decimalValue)}`
-        : 'Enter a number'
+        : invalidMessage
     );
     return z.NEVER;
   });

@@ -10,11 +10,15 @@ interface IndexEntry {
 
 const LINK_TARGET_PATTERN = /\]\([^)]*\)/g;
 const PUNCTUATION_PATTERN = /[.,:;?!"“”()[\]*_|#>–]/g;
+const CHILE_SPELLING_PATTERN = /\bchill?ie?/g;
 
 let searchIndex: IndexEntry[] | undefined;
 
 function foldWords(text: string): string {
-  return foldText(text.replace(PUNCTUATION_PATTERN, ' '));
+  return foldText(text.replace(PUNCTUATION_PATTERN, ' ')).replace(
+    CHILE_SPELLING_PATTERN,
+    'chile'
+  );
 }
 
 function createIndexEntry(article: GuideArticle): IndexEntry {

@@ -28,25 +28,41 @@ export type HarvestFormOutput = Omit<HarvestInput, 'plantId'> & {
 
 const { shape } = harvestFieldsSchema;
 
-// Growers often record only a count or only a weight, so blank is stored as 0.
-export const countTextSchema = createNumberTextSchema()
-  .transform(count => count ?? 0)
-  .pipe(shape.count);
-export const weightTextSchema = createNumberTextSchema('g')
-  .transform(weightG => weightG ?? 0)
-  .pipe(shape.weightG);
+export const countTextSchema = createNumberTextSchema().pipe(
+  shape.count.nullable()
+);
+export const weightTextSchema = createNumberTextSchema('g').pipe(
+  shape.weightG.nullable()
+);
 
 export function createHarvestFormSchema(
   dateContext: DateContext
 ): z.ZodType<HarvestFormOutput, HarvestFormValues> {
-  return z.object({
-    date: createRecordDateSchema(dateContext),
-    count: countTextSchema,
-    weightG: weightTextSchema,
-    heatRating: shape.heatRating,
-    tastingNotes: shape.tastingNotes,
-    shouldSetHarvestedStage: z.boolean(),
-  });
+  return (
+    z
+      .object({
+        date: createRecordDateSchema(dateContext),
+        count: countTextSchema,
+        weightG: weightTextSchema,
+        heatRating: shape.heatRating,
+        tastingNotes: shape.tastingNotes,
+        shouldSetHarvestedStage: z.boolean(),
+      })
+      .refine(
+        values =>
+          values.count !== null ||
+          values.weightG !== null ||
+          values.heatRating !== null ||
+          values.tastingNotes !== '',
+        { path: ['count'], error: 'Enter a count or a weight' }
+      )
+      // Growers often record only a count or only a weight, so blank is stored as 0.
+      .transform(values => ({
+        ...values,
+        count: values.count ?? 0,
+        weightG: values.weightG ?? 0,
+      }))
+  );
 }
 
 /** Returns the values of `harvest`, or without one a blank form. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { countDaysBetween, type IsoDate } from '@/utils/isoDate';
+import { countDaysBetween, getYear, type IsoDate } from '@/utils/isoDate';
 import { formatCount, formatNumber } from '@/utils/numberFormat';
 import { capitalizeText } from '@/utils/text';
 import type { LastCare } from './checkIn';
@@ -94,4 +94,11 @@ export function formatPlantDay(startDate: IsoDate, date: IsoDate): string {
   return dayNumber < 0
     ? `${formatCount(-dayNumber, 'day')} before start`
     : `Day ${formatNumber(dayNumber)}`;
+}
+
+/** An archived plant no longer ages, so it gives its start year. */
+export function formatPlantAge(plant: Plant, today: IsoDate): string {
+  return plant.archived
+    ? `Started ${getYear(plant.startDate)}`
+    : formatPlantDay(plant.startDate, today);
 }

@@ -28,8 +28,13 @@ export const stageChangeSchema = z.object({
 });
 export type StageChange = z.infer<typeof stageChangeSchema>;
 
+export interface StageHistoryEntry extends StageChange {
+  /** True for the change that was written with the plant. It cannot be deleted. */
+  isInitial: boolean;
+}
+
 export interface StagePeriod {
-  change: StageChange;
+  change: StageHistoryEntry;
   dayCount: number;
 }
 
@@ -60,7 +65,7 @@ export function isTiedToStartDate(
 
 /** Returns the duration of each entry of `history`. The last one ends `today`. */
 export function getStagePeriods(
-  history: readonly StageChange[],
+  history: readonly StageHistoryEntry[],
   today: IsoDate
 ): StagePeriod[] {
   return history.map((change, index) => {

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { FieldPath, FieldValues, UseFormReturn } from 'react-hook-form';
+import { useHideToast } from '@/contexts/ToastContext';
 import { InvalidInputError } from '@/services/errors';
 import { useAction } from './useAction';
 import { useConfirmDiscard } from './useConfirmDiscard';
@@ -16,7 +17,7 @@ interface FormScreenController {
   /** Spread these on `FormScreen`. */
   screenProps: {
     isSaving: boolean;
-    hasErrors: boolean;
+    firstError: string | undefined;
     onSave: () => void;
     onCancel: () => void;
   };
@@ -32,11 +33,14 @@ export function useFormScreen<Values extends FieldValues, Output, Result>({
 }: FormScreenOptions<Values, Output, Result>): FormScreenController {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
+  const hideToast = useHideToast();
   const [pendingExit, setPendingExit] = useState<{
     navigateAway: () => void;
   } | null>(null);
   const { isDirty, errors } = form.formState;
 
+  // An earlier Undo could delete the record that this form edits.
+  useEffect(() => hideToast(), [hideToast]);
   usePreventRemove(isDirty && pendingExit === null, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
@@ -69,7 +73,7 @@ export function useFormScreen<Values extends FieldValues, Output, Result>({
   return {
     screenProps: {
       isSaving: isSubmitting || pendingExit !== null,
-      hasErrors: Object.keys(errors).length > 0,
+      firstError: Object.values(errors)[0]?.message?.toString(),
       onSave: submitForm,
       onCancel: navigation.goBack,
     },

@@ -10,6 +10,7 @@ import {
   useSharePhoto,
   useUpdateCaptureDate,
 } from './usePhotos';
+import { useShowUndoToast } from './useShowUndoToast';
 
 const SHARE_FAILURES: Record<ShareFailure, ErrorDescription> = {
   fileMissing: {
@@ -31,6 +32,7 @@ interface PhotoActions {
 /** Returns the viewer's event handlers for `photo`. Each shows its own outcome. */
 export function usePhotoActions(photo: TimelinePhoto): PhotoActions {
   const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const confirmDelete = useConfirmDelete('photo');
   const sharePhoto = useSharePhoto();
   const updateCaptureDate = useUpdateCaptureDate();
@@ -42,18 +44,12 @@ export function usePhotoActions(photo: TimelinePhoto): PhotoActions {
       showToast({ status: 'error', ...SHARE_FAILURES[outcome] });
   });
 
-  const [undoDateChange] = useAction(updateCaptureDate);
   const [changeDate] = useAction(async (date: IsoDate) => {
     if (date === photo.takenAt) return;
     await updateCaptureDate(photo.id, date);
-    showToast({
-      status: 'success',
-      title: 'Date changed',
-      action: {
-        label: 'Undo',
-        onPress: () => undoDateChange(photo.id, photo.takenAt),
-      },
-    });
+    showUndoToast('Date changed', () =>
+      updateCaptureDate(photo.id, photo.takenAt)
+    );
   });
 
   const [confirmAndDelete] = useAction(async () => {

@@ -1,12 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
-import type { StageChange } from '@/domain/stage';
+import type { StageHistoryEntry } from '@/domain/stage';
 import type { StageService } from '@/services/stage.service';
 import { useJournalMutation } from './useJournalMutation';
 
 export function useStageHistory(
   plantId: string
-): UseQueryResult<StageChange[]> {
+): UseQueryResult<StageHistoryEntry[]> {
   const { stages } = useServices();
   return useQuery({
     queryKey: ['stageHistory', plantId],
@@ -24,7 +24,7 @@ export function useUpdateStageChangeDate(): StageService['updateStageChangeDate'
   return useJournalMutation(stages.updateStageChangeDate.bind(stages));
 }
 
-export function useDeleteStageChange(): StageService['deleteStageChange'] {
+export function useDeleteStageChanges(): StageService['deleteStageChanges'] {
   const { stages } = useServices();
-  return useJournalMutation(stages.deleteStageChange.bind(stages));
+  return useJournalMutation(stages.deleteStageChanges.bind(stages));
 }

@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { Keyboard, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TouchBlocker } from '@/components/layout/TouchBlocker';
 import { CheckInFormScreen } from '@/screens/checkIns/CheckInFormScreen';
 import { GuideArticleScreen } from '@/screens/guides/GuideArticleScreen';
 import { GuideCategoryScreen } from '@/screens/guides/GuideCategoryScreen';
@@ -23,6 +24,12 @@ export function RootNavigator(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      layout={({ state, children }) => (
+        <>
+          {children}
+          <TouchBlocker key={state.routes.at(-1)?.key} />
+        </>
+      )}
       screenListeners={{
         focus: () => Keyboard.dismiss(),
         gestureStart: () => Keyboard.dismiss(),

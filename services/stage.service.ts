@@ -6,11 +6,12 @@ import {
   isTiedToStartDate,
   type Stage,
   type StageChange,
+  type StageHistoryEntry,
 } from '@/domain/stage';
 import { groupBy } from '@/utils/collections';
 import { getLaterDate, toIsoDate, type IsoDate } from '@/utils/isoDate';
 import type { Database } from './database/database';
-import { IN_ID_LIST } from './database/table';
+import { IN_ID_LIST, type SqlRow } from './database/table';
 import { plantTable, stageChangeTable } from './database/tables';
 import { InvalidInputError, parseInput } from './errors';
 
@@ -25,19 +26,23 @@ export interface StageRequest {
 async function selectStageHistories(
   sql: SqlConnection,
   plantIds: readonly string[]
-): Promise<Map<string, StageChange[]>> {
-  const changes = await stageChangeTable.selectRecords(
-    sql,
-    `WHERE plantId ${IN_ID_LIST} ORDER BY date, entryOrder`,
+): Promise<Map<string, StageHistoryEntry[]>> {
+  const rows = await sql.selectRows<SqlRow>(
+    `SELECT *, entryOrder = min(entryOrder) OVER (PARTITION BY plantId) AS isInitial
+     FROM stageChanges WHERE plantId ${IN_ID_LIST} ORDER BY date, entryOrder`,
     [JSON.stringify(plantIds)]
   );
-  return groupBy(changes, change => change.plantId);
+  const entries = rows.map(row => ({
+    ...stageChangeTable.decodeRow(row),
+    isInitial: row.isInitial === 1,
+  }));
+  return groupBy(entries, entry => entry.plantId);
 }
 
 export async function selectStageHistory(
   sql: SqlConnection,
   plantId: string
-): Promise<StageChange[]> {
+): Promise<StageHistoryEntry[]> {
   const historiesByPlant = await selectStageHistories(sql, [plantId]);
   return historiesByPlant.get(plantId) ?? [];
 }
@@ -53,7 +58,7 @@ export class StageService {
   ) {}
 
   /** Returns the plant's changes, oldest first. */
-  getStageHistory(plantId: string): Promise<StageChange[]> {
+  getStageHistory(plantId: string): Promise<StageHistoryEntry[]> {
     return this.database.runQuery(sql => selectStageHistory(sql, plantId));
   }
 
@@ -89,23 +94,31 @@ export class StageService {
       );
       await stageChangeTable.updateRecord(sql, { ...change, date });
       const [firstChange] = await selectStageHistory(sql, change.plantId);
-      if (firstChange?.id !== previousFirstChange?.id) {
+      if (previousFirstChange?.isInitial && !firstChange?.isInitial) {
         throw createDateError('The first stage has to stay first');
       }
       await this.updateDerivedStages(sql, [change.plantId]);
     });
   }
 
-  deleteStageChange(changeId: string): Promise<void> {
+  deleteStageChanges(changeIds: readonly string[]): Promise<void> {
     return this.database.runInTransaction(async sql => {
-      const change = await stageChangeTable.getRecord(sql, changeId);
-      if (change.from === null) {
+      const getChange = await stageChangeTable.createRecordLookup(
+        sql,
+        changeIds
+      );
+      const plantIds = changeIds.map(changeId => getChange(changeId).plantId);
+      const historiesByPlant = await selectStageHistories(sql, plantIds);
+      const entries = [...historiesByPlant.values()].flat();
+      if (
+        entries.some(entry => entry.isInitial && changeIds.includes(entry.id))
+      ) {
         throw new InvalidInputError([
           { field: 'id', message: 'The first stage can’t be deleted' },
         ]);
       }
-      await stageChangeTable.deleteRecords(sql, [changeId]);
-      await this.updateDerivedStages(sql, [change.plantId]);
+      await stageChangeTable.deleteRecords(sql, changeIds);
+      await this.updateDerivedStages(sql, plantIds);
     });
   }
 

@@ -4,6 +4,7 @@ import { DateField } from '@/components/dates/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { DeleteRecordButton } from '@/components/plantDetail/DeleteRecordButton';
+import { LaterStageNotice } from '@/components/stages/LaterStageNotice';
 import { SectionCard } from '@/components/ui/SectionCard';
 import { useShowToast } from '@/contexts/ToastContext';
 import type { Care, CheckIn } from '@/domain/checkIn';
@@ -52,7 +53,10 @@ export function CheckInForm({
     .filter(other => other !== checkIn)
     .map(other => other.date);
   const form = useCheckInForm(plant, checkIn, initialCare);
-  const date = useWatch({ control: form.control, name: 'date' });
+  const [date, stage] = useWatch({
+    control: form.control,
+    name: ['date', 'stage'],
+  });
   const weekNumber = getWeekNumber(plant.startDate, date);
 
   async function saveValues({
@@ -107,6 +111,7 @@ export function CheckInForm({
         <GrowthSection />
         <PestSection />
         <StageChangeField currentStage={plant.stage} />
+        {stage !== null && <LaterStageNotice plantId={plant.id} date={date} />}
         <SectionCard title="Notes" icon="create-outline">
           <FormTextField
             control={form.control}

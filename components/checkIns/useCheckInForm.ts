@@ -19,6 +19,7 @@ export function useCheckInForm(
 ): UseFormReturn<CheckInFormValues, unknown, CheckInFormOutput> {
   const dateContext = { startDate: plant.startDate, today: useToday() };
   const form = useForm({
+    mode: 'onBlur',
     resolver: zodResolver(createCheckInFormSchema(dateContext)),
     defaultValues: {
       ...getCheckInFormValues(checkIn, dateContext),

@@ -52,7 +52,11 @@ export function DateField<Values extends FieldValues, Output>({
         <DateSheet
           title={label}
           value={field.value}
-          onSelect={field.onChange}
+          onSelect={date => {
+            field.onChange(date);
+            // Validates at once in a form whose `mode` is 'onBlur'.
+            field.onBlur();
+          }}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

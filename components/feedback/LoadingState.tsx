@@ -1,18 +1,14 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/ThemeProvider';
+import { useHasElapsed } from '../layout/useHasElapsed';
 
 // Most queries finish sooner, and a spinner that brief reads as a flicker.
 const SPINNER_DELAY_MS = 300;
 
 export function LoadingState(): ReactNode {
   const { colors } = useTheme();
-  const [isSpinnerVisible, setIsSpinnerVisible] = useState(false);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsSpinnerVisible(true), SPINNER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const isSpinnerVisible = useHasElapsed(SPINNER_DELAY_MS);
 
   return (
     <View style={styles.container}>

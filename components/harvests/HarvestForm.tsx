@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { DateField } from '@/components/dates/DateField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Toggle } from '@/components/forms/Toggle';
 import { FormScreen } from '@/components/layout/FormScreen';
 import { DeleteRecordButton } from '@/components/plantDetail/DeleteRecordButton';
+import { LaterStageNotice } from '@/components/stages/LaterStageNotice';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionCard } from '@/components/ui/SectionCard';
@@ -48,8 +49,13 @@ export function HarvestForm({
   const deleteHarvest = useDeleteHarvest();
   const dateContext = { startDate: plant.startDate, today: useToday() };
   const form = useForm({
+    mode: 'onBlur',
     resolver: zodResolver(createHarvestFormSchema(dateContext)),
     defaultValues: getHarvestFormValues(harvest, dateContext),
+  });
+  const [date, isStageOfferAccepted] = useWatch({
+    control: form.control,
+    name: ['date', 'shouldSetHarvestedStage'],
   });
 
   async function saveValues({
@@ -124,6 +130,9 @@ export function HarvestForm({
             )}
           />
         </Card>
+      )}
+      {isStageOfferAccepted && (
+        <LaterStageNotice plantId={plant.id} date={date} />
       )}
     </FormScreen>
   );

@@ -18,8 +18,8 @@ interface FormScreenProps {
   subtitle?: string;
   saveLabel: string;
   isSaving: boolean;
-  /** Shows a message above Save, since the invalid field can be off screen. */
-  hasErrors: boolean;
+  /** Repeated above Save, since the invalid field can be off screen. */
+  firstError: string | undefined;
   onSave: () => void;
   onCancel: () => void;
   /** One `IconButton` at the end of the header. */
@@ -33,7 +33,7 @@ export function FormScreen({
   subtitle,
   saveLabel,
   isSaving,
-  hasErrors,
+  firstError,
   onSave,
   onCancel,
   headerAction,
@@ -75,7 +75,7 @@ export function FormScreen({
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
       >
         <ScreenFooter>
-          {hasErrors && <FieldError message="Check the fields marked in red" />}
+          <FieldError message={firstError && `Can’t save yet. ${firstError}`} />
           <Button
             label={saveLabel}
             icon="checkmark"

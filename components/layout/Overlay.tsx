@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import type { BackButton } from '@/adapters/device';
+import { TouchBlocker } from './TouchBlocker';
 
 interface OverlayRegistry {
   backButton: BackButton;
@@ -69,6 +70,7 @@ export function OverlayHost({
           {content}
         </View>
       ))}
+      <TouchBlocker key={contentById.size} />
     </OverlayContext>
   );
 }

@@ -6,13 +6,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/contexts/TodayContext';
 import { calculateHarvestTotals, type Harvest } from '@/domain/harvest';
-import { formatPlantDay, type PlantSummary } from '@/domain/plant';
+import { formatPlantAge, type PlantSummary } from '@/domain/plant';
 import { getStageLabel } from '@/domain/stage';
 import { formatTotalWeight } from '@/domain/weight';
 import { usePreferences } from '@/hooks/usePreferences';
 import { STAGE_TONES } from '@/theme/tokens';
 import { useIsNarrowLayout } from '@/theme/useIsNarrowLayout';
-import { getYear } from '@/utils/isoDate';
 import { joinWithCommas, joinWithDots } from '@/utils/text';
 
 interface CultivarPlantRowProps {
@@ -32,9 +31,7 @@ export function CultivarPlantRow({
   const status = plant.archived ? 'Archived' : getStageLabel(plant.stage);
   const statusTone = plant.archived ? 'gray' : STAGE_TONES[plant.stage];
   const details = [
-    plant.archived
-      ? `Started ${getYear(plant.startDate)}`
-      : formatPlantDay(plant.startDate, today),
+    formatPlantAge(plant, today),
     weightG > 0 && `${formatTotalWeight(weightG, weightUnit)} picked`,
   ];
 

@@ -32,6 +32,8 @@ export function CultivarSection({
   function handleChangeText(text: string): void {
     onChange(text);
     setIsSearching(true);
+    const namedCultivar = findCultivarByName(text);
+    if (namedCultivar) onSelect(namedCultivar.name);
   }
 
   function selectCultivar(cultivarName: string): void {

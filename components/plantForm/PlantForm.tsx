@@ -44,6 +44,7 @@ export function PlantForm({
   const updatePlant = useUpdatePlant();
   const newPlantValues = getNewPlantFormValues(cultivarId, today);
   const form = useForm({
+    mode: 'onBlur',
     resolver: zodResolver(
       createPlantFormSchema(today, plant?.cultivarId ?? null)
     ),

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { useShowToast } from '@/contexts/ToastContext';
 import { plantFieldsSchema } from '@/domain/plant';
 import { useAction } from '@/hooks/useAction';
+import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useChangeLocation } from '@/hooks/usePlants';
 import { formatCount } from '@/utils/numberFormat';
 import { LocationField } from './LocationField';
@@ -18,18 +19,31 @@ export function LocationSheet({
   onClose,
   ...formProps
 }: LocationFormProps & { onClose: () => void }): ReactNode {
+  const confirmDiscard = useConfirmDiscard();
+  const [isDirty, setIsDirty] = useState(false);
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
   return (
     <BottomSheet
       title="Change location"
       subtitle={formatCount(formProps.plantIds.length, 'plant')}
-      onClose={onClose}
+      onClose={requestClose}
     >
-      <LocationForm {...formProps} />
+      <LocationForm {...formProps} onDirtyChange={setIsDirty} />
     </BottomSheet>
   );
 }
 
-function LocationForm({ plantIds, onSaved }: LocationFormProps): ReactNode {
+function LocationForm({
+  plantIds,
+  onSaved,
+  onDirtyChange,
+}: LocationFormProps & {
+  onDirtyChange: (isDirty: boolean) => void;
+}): ReactNode {
   const showToast = useShowToast();
   const changeLocation = useChangeLocation();
   const [text, setText] = useState('');
@@ -63,7 +77,10 @@ function LocationForm({ plantIds, onSaved }: LocationFormProps): ReactNode {
         label="New location"
         value={text}
         error={error?.issues[0]?.message}
-        onChangeText={setText}
+        onChangeText={newText => {
+          setText(newText);
+          onDirtyChange(newText !== '');
+        }}
         onSubmitEditing={saveLocation}
       />
     </SheetBody>

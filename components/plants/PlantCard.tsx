@@ -10,7 +10,7 @@ import { SelectionMark } from '@/components/ui/SelectionMark';
 import { useToday } from '@/contexts/TodayContext';
 import type { DueStatus } from '@/domain/dueStatus';
 import {
-  formatPlantDay,
+  formatPlantAge,
   getCultivarName,
   type PlantSummary,
 } from '@/domain/plant';
@@ -53,7 +53,7 @@ export const PlantCard = memo(function PlantCard({
   const isNarrow = useIsNarrowLayout();
   const isSelecting = isSelected !== undefined;
   const cultivarName = getCultivarName(plant);
-  const dayText = formatPlantDay(plant.startDate, useToday());
+  const ageText = formatPlantAge(plant, useToday());
 
   return (
     <View style={styles.container}>
@@ -65,7 +65,7 @@ export const PlantCard = memo(function PlantCard({
           cultivarName,
           plant.location,
           getStageLabel(plant.stage),
-          dayText,
+          ageText,
           dueStatus === 'due' && 'check-in due',
         ])}
         onPress={() => (isSelecting ? onToggle(plant.id) : onOpen(plant.id))}
@@ -82,7 +82,7 @@ export const PlantCard = memo(function PlantCard({
           </AppText>
           <View style={styles.stageRow}>
             <StageBadge stage={plant.stage} />
-            <AppText variant="captionStrong">{dayText}</AppText>
+            <AppText variant="captionStrong">{ageText}</AppText>
           </View>
           <StageProgress stage={plant.stage} />
         </View>

@@ -77,7 +77,7 @@ export function PlantList({
             {filters.query === '' && (
               <>
                 <DueBanner
-                  plants={plantsInScope}
+                  plants={filterState.plantsByGroup.get('all') ?? []}
                   getDueStatus={getDueStatus}
                   onCheckIn={selectedIds ? undefined : setCheckInPlants}
                 />

@@ -5,7 +5,8 @@ import { formatNicknames } from '@/domain/nicknameList';
 import type { Plant } from '@/domain/plant';
 import { getStageLabel, type Stage } from '@/domain/stage';
 import { useAction } from '@/hooks/useAction';
-import { useChangeStage } from '@/hooks/useStages';
+import { useShowUndoToast } from '@/hooks/useShowUndoToast';
+import { useChangeStage, useDeleteStageChanges } from '@/hooks/useStages';
 import { formatCount } from '@/utils/numberFormat';
 
 const MAX_NAMED_PLANT_COUNT = 8;
@@ -20,8 +21,10 @@ export function useBulkStageChange(
   onSaved: () => void
 ): (stage: Stage) => void {
   const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const requestConfirmation = useRequestConfirmation();
   const changeStage = useChangeStage();
+  const deleteStageChanges = useDeleteStageChanges();
 
   const [saveStage] = useAction(async (stage: Stage) => {
     const skippedPlants = plants.filter(plant => plant.stage === stage);
@@ -48,11 +51,10 @@ export function useBulkStageChange(
       if (!isConfirmed) return;
     }
 
-    await changeStage(plantIds, stage);
-    showToast({
-      status: 'success',
-      title: `${countText} moved to ${getStageLabel(stage)}`,
-    });
+    const changes = await changeStage(plantIds, stage);
+    showUndoToast(`${countText} moved to ${getStageLabel(stage)}`, () =>
+      deleteStageChanges(changes.map(change => change.id))
+    );
     onSaved();
   });
   return saveStage;

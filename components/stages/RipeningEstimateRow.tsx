@@ -32,7 +32,11 @@ export function RipeningEstimateRow({
         icon="hourglass"
         tone="amber"
         title={capitalizeText(formatRipeningWindow(estimate, today))}
-        subtitle={`Ripening estimate, from the ${estimate.basis} date`}
+        subtitle={
+          estimate.latestDate < today
+            ? 'This ripening estimate has passed'
+            : `Ripening estimate, from the ${estimate.basis} date`
+        }
       />
     </CardFooter>
   );

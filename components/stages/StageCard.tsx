@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { LinkButton } from '@/components/ui/LinkButton';
 import { SectionCard } from '@/components/ui/SectionCard';
-import { useShowToast } from '@/contexts/ToastContext';
 import { useToday } from '@/contexts/TodayContext';
 import type { Plant } from '@/domain/plant';
 import {
@@ -12,9 +11,10 @@ import {
   type StagePeriod,
 } from '@/domain/stage';
 import { useAction } from '@/hooks/useAction';
+import { useShowUndoToast } from '@/hooks/useShowUndoToast';
 import {
   useChangeStage,
-  useDeleteStageChange,
+  useDeleteStageChanges,
   useStageHistory,
 } from '@/hooks/useStages';
 import { formatRecentDate, type IsoDate } from '@/utils/isoDate';
@@ -37,21 +37,19 @@ function formatCurrentPeriod(
 
 export function StageCard({ plant }: { plant: Plant }): ReactNode {
   const today = useToday();
-  const showToast = useShowToast();
+  const showUndoToast = useShowUndoToast();
   const changeStage = useChangeStage();
+  const deleteStageChanges = useDeleteStageChanges();
   const { data: history = [] } = useStageHistory(plant.id);
   const [openSheet, setOpenSheet] = useState<'stage' | 'history' | null>(null);
   const currentPeriod = getStagePeriods(history, today).at(-1);
 
-  const [undoChange] = useAction(useDeleteStageChange());
   const [saveStage] = useAction(async (stage: Stage) => {
     const [change] = await changeStage([plant.id], stage);
     if (!change) return;
-    showToast({
-      status: 'success',
-      title: `Moved to ${getStageLabel(stage)}`,
-      action: { label: 'Undo', onPress: () => undoChange(change.id) },
-    });
+    showUndoToast(`Moved to ${getStageLabel(stage)}`, () =>
+      deleteStageChanges([change.id])
+    );
   });
 
   return (

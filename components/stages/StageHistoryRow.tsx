@@ -13,7 +13,7 @@ import {
 import { useAction } from '@/hooks/useAction';
 import { useConfirmDelete } from '@/hooks/useConfirmDelete';
 import {
-  useDeleteStageChange,
+  useDeleteStageChanges,
   useUpdateStageChangeDate,
 } from '@/hooks/useStages';
 import { STAGE_TONES } from '@/theme/tokens';
@@ -32,7 +32,7 @@ export function StageHistoryRow({
 }: StageHistoryRowProps): ReactNode {
   const today = useToday();
   const confirmDelete = useConfirmDelete('stage');
-  const deleteStageChange = useDeleteStageChange();
+  const deleteStageChanges = useDeleteStageChanges();
   const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
   const label = getStageLabel(change.to);
 
@@ -41,7 +41,7 @@ export function StageHistoryRow({
     const isConfirmed = await confirmDelete(
       `${label}, from ${formatDate(change.date)}, will be removed from the history.`
     );
-    if (isConfirmed) await deleteStageChange(change.id);
+    if (isConfirmed) await deleteStageChanges([change.id]);
   });
 
   const actions = (
@@ -52,7 +52,7 @@ export function StageHistoryRow({
         variant="text"
         onPress={() => setIsDateSheetOpen(true)}
       />
-      {change.from !== null && (
+      {!change.isInitial && (
         <IconButton
           icon="trash-outline"
           label={`Delete ${label}`}

@@ -50,6 +50,8 @@ export async function openPlant(page, nickname = 'Big Red') {
 
 /** Scrolls the list under the center of the viewport down by `distance`. */
 export async function scrollDown(page, distance) {
+  // TouchBlocker covers a screen that has just opened.
+  await page.waitForTimeout(400);
   const { width, height } = page.viewportSize();
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, distance);

@@ -75,3 +75,13 @@ describe('findMatchingAlias', () => {
     }
   );
 });
+
+it.each([
+  ['ghost chili', 'Ghost Pepper'],
+  ['habanero peppers', 'Orange Habanero'],
+  ['thai chillies', "Thai Bird's Eye"],
+  ['scotch bonnets', 'Scotch Bonnet'],
+  ['7pot', '7 Pot Primo'],
+])('matches the informal query %j to %s', (query, expected) => {
+  expect(searchNames(query)).toContain(expected);
+});

@@ -35,3 +35,7 @@ describe('searchGuideArticles', () => {
     expect(searchIds('aphids chromatography')).toEqual([]);
   });
 });
+
+it.each(['chili', 'chilli'])('treats %j as a spelling of "chile"', query => {
+  expect(searchIds(query)).toContain('scoville-scale');
+});

@@ -81,7 +81,7 @@ describe('after a back-dated check-in with a stage', () => {
   });
 
   it('relinks the history when a middle change is deleted', async () => {
-    await stages.deleteStageChange(history[1].id);
+    await stages.deleteStageChanges([history[1].id]);
 
     expect(await readTransitions()).toEqual([
       [null, 'seed'],
@@ -90,13 +90,13 @@ describe('after a back-dated check-in with a stage', () => {
   });
 
   it('restores the previous stage when the latest change is deleted', async () => {
-    await stages.deleteStageChange(history[2].id);
+    await stages.deleteStageChanges([history[2].id]);
 
     expect(await readStage()).toBe('flowering');
   });
 
   it('rejects deleting the first change', async () => {
-    await expect(stages.deleteStageChange(history[0].id)).rejects.toThrow(
+    await expect(stages.deleteStageChanges([history[0].id])).rejects.toThrow(
       InvalidInputError
     );
   });
@@ -120,4 +120,14 @@ it('rejects re-dating a change to before the first one', async () => {
   ).rejects.toMatchObject({
     issues: [{ message: 'The first stage has to stay first' }],
   });
+});
+
+it('deletes a change that was back-dated to before the initial one', async () => {
+  plant = await journal.addPlant({ stage: 'fruiting' });
+  await journal.addCheckIn(plant, { date: '2026-08-14', stage: 'ripening' });
+  const [backDatedChange] = await stages.getStageHistory(plant.id);
+
+  await stages.deleteStageChanges([backDatedChange.id]);
+
+  expect(await readTransitions()).toEqual([[null, 'fruiting']]);
 });

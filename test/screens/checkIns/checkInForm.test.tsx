@@ -76,11 +76,11 @@ describe('a first check-in', () => {
     await pressControl('Watered', 'switch');
     await enterText('Water amount', 'lots');
     await pressControl('Save check-in');
-    expect(screen.getByText('Enter a number')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a number, in ml')).toBeOnTheScreen();
 
     await pressControl('Watered', 'switch');
 
-    expect(screen.queryByText('Enter a number')).toBeNull();
+    expect(screen.queryByText('Enter a number, in ml')).toBeNull();
   });
 
   it.each([

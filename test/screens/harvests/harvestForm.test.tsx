@@ -48,9 +48,23 @@ describe('a new harvest', () => {
   });
 
   it('returns to the Harvests tab', async () => {
+    await enterText('Fruit count', '3');
     await pressControl('Save harvest');
 
     expect(getTab('Harvests 1')).toBeSelected();
+  });
+
+  it('rejects a form with every field blank', async () => {
+    await pressControl('Save harvest');
+
+    expect(screen.getByText('Enter a count or a weight')).toBeOnTheScreen();
+  });
+
+  it('stores a typed count of 0', async () => {
+    await enterText('Fruit count', '0');
+    await pressControl('Save harvest');
+
+    expect(await readHarvests()).toMatchObject([{ count: 0 }]);
   });
 
   it('stores a blank weight as 0', async () => {
@@ -103,12 +117,14 @@ describe('a new harvest', () => {
   });
 
   it('leaves the stage unchanged by default', async () => {
+    await enterText('Fruit count', '3');
     await pressControl('Save harvest');
 
     expect((await journal.readRecords()).plants[0].stage).toBe('seedling');
   });
 
   it('sets the stage to harvested when the switch is on', async () => {
+    await enterText('Fruit count', '3');
     await pressControl('Set stage to Harvested', 'switch');
     await pressControl('Save harvest');
 
@@ -116,6 +132,7 @@ describe('a new harvest', () => {
   });
 
   it('stores one record when Save is pressed twice', async () => {
+    await enterText('Fruit count', '3');
     const saveButton = screen.getByRole('button', { name: 'Save harvest' });
 
     await act(async () => {
@@ -179,4 +196,27 @@ describe('an existing harvest', () => {
 
     expect(screen.getByText('No harvests yet')).toBeOnTheScreen();
   });
+});
+
+it('explains that a back-dated harvest keeps a later stage', async () => {
+  await journal.services.stages.changeStage([plant.id], 'fruiting');
+  await renderApp(journal.adapters);
+  await openPlant();
+  await pressControl('Harvest');
+  await pressControl(/^Date: /);
+  await pressControl('Yesterday');
+
+  await pressControl('Set stage to Harvested', 'switch');
+
+  expect(screen.getByText(/The plant stays at Fruiting/)).toBeOnTheScreen();
+});
+
+it('hides an earlier Undo when the form opens', async () => {
+  await renderApp(journal.adapters);
+  await openPlant();
+  await pressControl('Advance to Vegetative');
+
+  await pressControl('Harvest');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
 });

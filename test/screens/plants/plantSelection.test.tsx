@@ -93,6 +93,28 @@ describe('with Select all on a search for two plants', () => {
     ]);
   });
 
+  it('restores each plant’s own stage on Undo', async () => {
+    await pressControl('Stage');
+    await pressControl(/^Fruiting, /, 'radio');
+
+    await pressControl('Undo');
+
+    expect(await readPlantField('stage')).toEqual([
+      'seedling',
+      'flowering',
+      'seedling',
+    ]);
+  });
+
+  it('asks before discarding a typed location', async () => {
+    await pressControl('Location');
+    await enterText('New location', 'Porch');
+
+    await pressControl('Close');
+
+    expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
+  });
+
   describe('when one of them already has the chosen stage', () => {
     beforeEach(async () => {
       await pressControl('Stage');
