@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { z } from 'zod';
+import { formatFileTimestamp } from '@/utils/isoDate';
 import { joinWithCommas } from '@/utils/text';
 import { checkInSchema } from './checkIn';
 import { countSchema, instantSchema } from './fields';
@@ -76,7 +76,7 @@ export function countJournalRecords(records: JournalRecords): RecordCounts {
 
 /** Uses the device's time zone. */
 export function formatBackupFileName(createdAt: Date): string {
-  return `pepper-backup-${format(createdAt, 'yyyyMMdd-HHmm')}.json`;
+  return `pepper-backup-${formatFileTimestamp(createdAt)}.json`;
 }
 
 /** Returns "12 plants, 84 check-ins, 40 photos". */

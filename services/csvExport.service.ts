@@ -9,7 +9,7 @@ import type { Database } from './database/database';
 import { classifyNativeError, RecordNotFoundError } from './errors';
 import { prepareExportDirectory } from './exportDirectory';
 import { selectJournalRecords } from './journal.service';
-import { saveToDirectory, type SaveResult } from './saveToDirectory';
+import { saveToPickedDirectory } from './saveToPickedDirectory';
 
 const CSV_FILE_TYPE: FileType = {
   mimeType: 'text/csv',
@@ -75,8 +75,9 @@ export class CsvExportService {
     return this.adapters.sharing.shareFile(file.uri, file.fileType);
   }
 
-  saveFile(file: ExportedFile): Promise<SaveResult> {
-    return saveToDirectory(this.adapters.documentPicker, file.uri);
+  /** Returns false when the directory picker is cancelled. */
+  saveFile(file: ExportedFile): Promise<boolean> {
+    return saveToPickedDirectory(this.adapters.documentPicker, file.uri);
   }
 
   private async writeExport(

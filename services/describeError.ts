@@ -58,7 +58,7 @@ export function describeError(error: unknown): ErrorDescription {
   return (
     describeBackupError(error) ?? {
       title: 'Something went wrong',
-      detail: error instanceof Error ? error.message : String(error),
+      detail: `Please try again. The cause was: ${error instanceof Error ? error.message : String(error)}`,
     }
   );
 }

@@ -113,3 +113,8 @@ export function formatRecentDate(
     getYear(date) === getYear(today) ? style : 'dayMonthYear'
   );
 }
+
+/** Returns `YYYYMMDD-HHmm` in the device's time zone, for a file name. */
+export function formatFileTimestamp(instant: Date): string {
+  return format(instant, 'yyyyMMdd-HHmm');
+}

@@ -35,16 +35,8 @@ export function ExportedFiles({
   const saveFile = useSaveExportedFile();
   const [shareFile] = useAction(useShareExportedFile());
   const [saveArchive, isSaving] = useAction(async () => {
-    const result = await saveFile(archive);
-    if (result === 'saved')
+    if (await saveFile(archive))
       showToast({ status: 'success', title: 'ZIP saved' });
-    if (result === 'nameExists') {
-      showToast({
-        status: 'warning',
-        title: 'That folder has a ZIP with this name',
-        detail: 'Choose another folder.',
-      });
-    }
   });
 
   return (

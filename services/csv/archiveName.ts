@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { formatFileTimestamp } from '@/utils/isoDate';
 import { foldText } from '@/utils/text';
 
 /**
@@ -8,6 +8,6 @@ import { foldText } from '@/utils/text';
  */
 export function formatArchiveName(createdAt: Date, nickname = ''): string {
   const nicknameWords = foldText(nickname).match(/[a-z0-9]+/g) ?? [];
-  const timestamp = format(createdAt, 'yyyyMMdd-HHmm');
+  const timestamp = formatFileTimestamp(createdAt);
   return `${['ristra', ...nicknameWords, timestamp].join('-')}.zip`;
 }

@@ -109,13 +109,18 @@ export class MemoryFileSystem implements FileSystem {
 
   async openWriteHandle(fileUri: string): Promise<FileWriteHandle> {
     this.writeFile(fileUri, new Uint8Array());
+    let buffer = new Uint8Array();
     return {
       writeBytes: async chunk => {
         const previousBytes = this.readFile(fileUri);
-        const bytes = new Uint8Array(previousBytes.length + chunk.length);
-        bytes.set(previousBytes);
-        bytes.set(chunk, previousBytes.length);
-        this.writeFile(fileUri, bytes);
+        const byteCount = previousBytes.length + chunk.length;
+        // Doubling the buffer keeps many appends linear in the file's size.
+        if (byteCount > buffer.length) {
+          buffer = new Uint8Array(2 * byteCount);
+          buffer.set(previousBytes);
+        }
+        buffer.set(chunk, previousBytes.length);
+        this.writeFile(fileUri, buffer.subarray(0, byteCount));
       },
       async close() {},
     };

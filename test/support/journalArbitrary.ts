@@ -102,9 +102,9 @@ const edit = fc.oneof(
       )
   ),
   fc.constant(async (journal, plant) =>
-    journal.services.stages.deleteStageChange(
-      await getLatestChangeId(journal, plant)
-    )
+    journal.services.stages.deleteStageChanges([
+      await getLatestChangeId(journal, plant),
+    ])
   ),
   fc.constant((journal, plant) =>
     journal.services.plants.setArchived([plant.id], true)

@@ -4,7 +4,7 @@ import { pressControl } from './renderApp';
 /** Returns the nickname on each card of the Plants list, in list order. */
 export function listCardNicknames() {
   return screen
-    .queryAllByRole('button', { name: /, Day \d+/ })
+    .queryAllByRole('button', { name: /, (Day|Started) \d+/ })
     .sort((first, second) => getListIndex(first) - getListIndex(second))
     .map(card => card.props.accessibilityLabel.split(', ')[0]);
 }

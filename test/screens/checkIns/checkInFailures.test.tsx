@@ -69,6 +69,8 @@ it('rolls the check-in back when its stage change fails', async () => {
   );
   await pressControl('Save check-in');
 
-  expect(screen.getByText('insert rejected')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Please try again. The cause was: insert rejected')
+  ).toBeOnTheScreen();
   expect((await journal.readRecords()).checkIns).toEqual([]);
 });

@@ -180,7 +180,7 @@ describe('an export', () => {
     await pressControl('Save to a folder');
 
     expect(
-      screen.getByText('That folder has a ZIP with this name')
+      screen.getByText('That folder has a file with this name')
     ).toBeOnTheScreen();
   });
 

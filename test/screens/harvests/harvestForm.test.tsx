@@ -82,6 +82,7 @@ describe('a new harvest', () => {
   });
 
   it('stores no heat rating after Clear', async () => {
+    await enterText('Fruit count', '3');
     await adjustHeatSlider('increment', 3);
     await pressControl('Clear');
     await pressControl('Save harvest');
