@@ -22,7 +22,9 @@ export function useFeedNames(): UseQueryResult<string[]> {
 
 export function useCreateCheckIns(): CheckInService['createCheckIns'] {
   const { checkIns } = useServices();
-  return useJournalMutation(checkIns.createCheckIns.bind(checkIns));
+  return useJournalMutation(checkIns.createCheckIns.bind(checkIns), inputs =>
+    inputs.map(input => input.plantId)
+  );
 }
 
 export function useUpdateCheckIn(): CheckInService['updateCheckIn'] {

@@ -24,7 +24,9 @@ export function useCultivarHarvests(
 
 export function useCreateHarvest(): HarvestService['createHarvest'] {
   const { harvests } = useServices();
-  return useJournalMutation(harvests.createHarvest.bind(harvests));
+  return useJournalMutation(harvests.createHarvest.bind(harvests), input => [
+    input.plantId,
+  ]);
 }
 
 export function useUpdateHarvest(): HarvestService['updateHarvest'] {

@@ -2,11 +2,14 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useServices } from '@/contexts/ServicesContext';
 import type { PlantSummary } from '@/domain/plant';
 import type { PlantService } from '@/services/plant.service';
-import { useJournalMutation } from './useJournalMutation';
+import { PLANT_LIST_KEY, useJournalMutation } from './useJournalMutation';
 
 export function usePlants(): UseQueryResult<PlantSummary[]> {
   const { plants } = useServices();
-  return useQuery({ queryKey: ['plants'], queryFn: () => plants.listPlants() });
+  return useQuery({
+    queryKey: [PLANT_LIST_KEY],
+    queryFn: () => plants.listPlants(),
+  });
 }
 
 export function usePlant(plantId: string): UseQueryResult<PlantSummary> {

@@ -16,7 +16,10 @@ export function useStageHistory(
 
 export function useChangeStage(): StageService['changeStage'] {
   const { stages } = useServices();
-  return useJournalMutation(stages.changeStage.bind(stages));
+  return useJournalMutation(
+    stages.changeStage.bind(stages),
+    plantIds => plantIds
+  );
 }
 
 export function useUpdateStageChangeDate(): StageService['updateStageChangeDate'] {
