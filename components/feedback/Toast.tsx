@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ToneName } from '@/theme/colors';
-import { useStyles, type Theme } from '@/theme/ThemeProvider';
+import { useStyles, useTheme, type Theme } from '@/theme/ThemeProvider';
 import { ANIMATION_DURATION_MS, RADIUS, SHADOW, SPACING } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
@@ -38,6 +38,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { status, title, detail, action } = message;
+  const borderColor = useTheme().colors.tone[STATUS_ICONS[status].tone].solid;
 
   function handleActionPress(): void {
     onDismiss();
@@ -47,7 +48,7 @@ export function Toast({ message, onDismiss }: ToastProps): ReactNode {
   return (
     <Animated.View
       entering={FadeInUp.duration(ANIMATION_DURATION_MS)}
-      style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}
+      style={[styles.toast, { top: insets.top + HEADER_HEIGHT, borderColor }]}
     >
       <View accessible role="alert" style={styles.message}>
         <ListRow {...STATUS_ICONS[status]} title={title} subtitle={detail} />
@@ -78,10 +79,9 @@ const createStyles = ({ colors }: Theme) =>
       right: SPACING.md,
       flexDirection: 'row',
       alignItems: 'center',
-      paddingVertical: SPACING.sm,
+      paddingVertical: SPACING.cardPadding,
       paddingLeft: SPACING.md,
       borderWidth: 1,
-      borderColor: colors.border.strong,
       borderRadius: RADIUS.card,
       backgroundColor: colors.background.card,
       boxShadow: SHADOW.floating,

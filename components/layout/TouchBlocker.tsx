@@ -12,6 +12,12 @@ export function TouchBlocker(): ReactNode {
   const isBlocking = !useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   return (
-    isBlocking && <View collapsable={false} style={StyleSheet.absoluteFill} />
+    isBlocking && (
+      <View
+        testID="touch-blocker"
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      />
+    )
   );
 }

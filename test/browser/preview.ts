@@ -30,8 +30,14 @@ export async function openPreview(page, options = {}) {
   await page.getByRole('heading').first().waitFor();
 }
 
-export function pressControl(page, name, role = 'button') {
-  return page.getByRole(role, { name, exact: true }).click();
+/** Playwright would retry a blocked click too, but it scrolls on each retry. */
+function waitUntilInteractive(page) {
+  return expect(page.getByTestId('touch-blocker')).toHaveCount(0);
+}
+
+export async function pressControl(page, name, role = 'button') {
+  await waitUntilInteractive(page);
+  await page.getByRole(role, { name, exact: true }).click();
 }
 
 export function enterText(page, label, text) {
@@ -50,8 +56,7 @@ export async function openPlant(page, nickname = 'Big Red') {
 
 /** Scrolls the list under the center of the viewport down by `distance`. */
 export async function scrollDown(page, distance) {
-  // TouchBlocker covers a screen that has just opened.
-  await page.waitForTimeout(400);
+  await waitUntilInteractive(page);
   const { width, height } = page.viewportSize();
   await page.mouse.move(width / 2, height / 2);
   await page.mouse.wheel(0, distance);

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { getTab, pressControl, renderApp } from '@/test/support/renderApp';
+import {
+  enterText,
+  getTab,
+  pressControl,
+  renderApp,
+} from '@/test/support/renderApp';
 import { createTestJournal } from '@/test/support/testJournal';
 
 it('opens on the Plants tab', async () => {
@@ -57,4 +62,26 @@ it('opens the journal on Retry after the database failed to open', async () => {
   await pressControl('Retry');
 
   expect(getTab('Plants')).toBeSelected();
+});
+
+it('lists a saved plant after the app is mounted again', async () => {
+  const { adapters } = await createTestJournal();
+  await renderApp(adapters);
+  await pressControl('Add plant');
+  await enterText('Cultivar', 'jalapeno');
+  await pressControl('Save plant');
+  screen.unmount();
+
+  await renderApp(adapters);
+
+  expect(screen.getByRole('button', { name: /^Jalapeño, / })).toBeOnTheScreen();
+});
+
+it('passes the stored appearance to system views', async () => {
+  const { adapters, services } = await createTestJournal();
+  await services.preferences.updatePreferences({ appearance: 'dark' });
+
+  await renderApp(adapters);
+
+  expect(adapters.setNativeAppearance).toHaveBeenLastCalledWith('dark');
 });
