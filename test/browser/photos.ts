@@ -1,5 +1,10 @@
 import sharp from 'sharp';
-import { openPlant, openPreview, pressControl } from './preview';
+import {
+  openPlant,
+  openPreview,
+  pressControl,
+  waitUntilInteractive,
+} from './preview';
 
 export const PHOTO_LABEL_PATTERN = /^Photo (taken|added) /;
 
@@ -46,6 +51,7 @@ export async function importFiles(page, files) {
 export async function openViewer(page) {
   await page.getByRole('button', { name: PHOTO_LABEL_PATTERN }).first().click();
   await page.getByRole('button', { name: 'Share photo' }).waitFor();
+  await waitUntilInteractive(page);
 }
 
 /** Imports batches of 50 small files until an empty plant has `photoCount`. */

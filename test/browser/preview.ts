@@ -30,8 +30,8 @@ export async function openPreview(page, options = {}) {
   await page.getByRole('heading').first().waitFor();
 }
 
-/** Playwright would retry a blocked click too, but it scrolls on each retry. */
-function waitUntilInteractive(page) {
+/** Waits out the moment in which a new screen or sheet ignores touches. */
+export function waitUntilInteractive(page) {
   return expect(page.getByTestId('touch-blocker')).toHaveCount(0);
 }
 
