@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   Controller,
   type Control,
+  type FieldPath,
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
@@ -15,6 +16,8 @@ interface FormTextFieldProps<
   name: FieldPathByValue<Values, string>;
   /** For a narrow field, whose parent shows the message at full width. */
   isErrorHidden?: boolean;
+  /** Another field to validate again when this one changes. */
+  dependentField?: FieldPath<Values>;
 }
 
 /** A `TextField` bound to a string field of a form. */
@@ -22,12 +25,14 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   isErrorHidden = false,
+  dependentField,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactNode {
   return (
     <Controller
       control={control}
       name={name}
+      rules={{ deps: dependentField }}
       render={({ field, fieldState }) => (
         <TextField
           ref={field.ref}

@@ -104,6 +104,7 @@ export function HarvestForm({
         <FormTextField
           control={form.control}
           name="tastingNotes"
+          dependentField="count"
           label="Tasting notes"
           isLabelHidden
           multiline

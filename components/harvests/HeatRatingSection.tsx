@@ -26,6 +26,7 @@ export function HeatRatingSection({
   const { value, onChange } = useController({
     control,
     name: 'heatRating',
+    rules: { deps: 'count' },
   }).field;
   const valueColor =
     value === null ? colors.text.caption : colors.tone[getHeatTone(value)].text;

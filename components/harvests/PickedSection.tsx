@@ -62,6 +62,7 @@ export function PickedSection({ control }: PickedSectionProps): ReactNode {
         <FormTextField
           {...fieldProps}
           name="weightG"
+          dependentField="count"
           label="Total weight"
           unit="g"
           keyboardType="decimal-pad"

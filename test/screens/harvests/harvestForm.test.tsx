@@ -60,6 +60,23 @@ describe('a new harvest', () => {
     expect(screen.getByText('Enter a count or a weight')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['weight', () => enterText('Total weight', '20')],
+    ['heat rating', () => adjustHeatSlider('increment', 1)],
+    ['tasting note', () => enterText('Tasting notes', 'Smoky')],
+  ])(
+    'clears the blank-form error when a %s is entered',
+    async (_, enterValue) => {
+      await pressControl('Save harvest');
+
+      await enterValue();
+
+      expect(
+        screen.queryByText('Enter a count or a weight')
+      ).not.toBeOnTheScreen();
+    }
+  );
+
   it('stores a typed count of 0', async () => {
     await enterText('Fruit count', '0');
     await pressControl('Save harvest');
