@@ -36,3 +36,19 @@ test('captures the Harvest form', async ({ page }) => {
   await expect(page.getByText('Your journal is busy')).toBeVisible();
   await captureScreen(page, 'harvest-save-failed');
 });
+
+test('captures the notices of a blank back-dated harvest', async ({ page }) => {
+  await openPreview(page);
+  await openPlant(page, 'Sunny');
+  await pressControl(page, 'Advance to Fruiting');
+  await pressControl(page, 'Harvest');
+  await pressControl(page, /^Date: /);
+  await pressControl(page, 'Yesterday');
+  await pressControl(page, 'Set stage to Harvested', 'switch');
+  await page.getByText(/The plant stays at Fruiting/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'harvest-later-stage');
+
+  await pressControl(page, 'Save harvest');
+  await expect(page.getByText(/^Can’t save yet/)).toBeVisible();
+  await captureScreen(page, 'harvest-nothing-entered');
+});

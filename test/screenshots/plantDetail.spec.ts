@@ -62,3 +62,30 @@ test('captures a young plant of a free-text cultivar', async ({ page }) => {
   await expect(page.getByText('No harvests yet')).toBeVisible();
   await captureScreen(page, 'detail-no-harvests');
 });
+
+test('captures a plant past its ripening estimate', async ({ page }) => {
+  await openPreview(page);
+  await openPlant(page, 'Windowsill Joe');
+  await pressControl(page, 'Plant menu');
+  await pressControl(page, 'Edit');
+  await pressControl(page, /^Start date: /);
+  await pressControl(page, 'June 2026');
+  await pressControl(page, 'January 2026');
+  await pressControl(page, '5 Jan 2026');
+  await pressControl(page, 'Save plant');
+
+  await expect(
+    page.getByText('This ripening estimate has passed')
+  ).toBeVisible();
+  await captureScreen(page, 'detail-estimate-passed');
+});
+
+test('captures an archived plant', async ({ page }) => {
+  await openPreview(page);
+  await openPlant(page, 'Sunny');
+  await pressControl(page, 'Plant menu');
+  await pressControl(page, 'Archive');
+
+  await expect(page.getByText(/^Archived\. /)).toBeVisible();
+  await captureScreen(page, 'detail-archived');
+});
