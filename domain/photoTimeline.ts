@@ -12,7 +12,6 @@ import { formatCount, formatNumber } from '@/utils/numberFormat';
 import { joinWithCommas } from '@/utils/text';
 import type { Photo } from './photo';
 import { formatPlantDay } from './plant';
-import type { Stage, StageChange } from './stage';
 
 /** A photo with the derived values that its screens show. */
 export interface TimelinePhoto extends Photo {
@@ -56,7 +55,7 @@ export function formatWeekRange(
 }
 
 /** Returns the plant's age in a week's photos: "Day 12" or "Days 12–15". */
-export function formatPlantAge(
+export function formatPlantDayRange(
   startDate: IsoDate,
   { firstPhotoDate, lastPhotoDate }: PhotoWeek
 ): string {
@@ -66,14 +65,6 @@ export function formatPlantAge(
   return firstDay === lastDay
     ? formatPlantDay(startDate, lastPhotoDate)
     : `Days ${formatNumber(firstDay)}–${formatNumber(lastDay)}`;
-}
-
-/** `history` is in date order. Returns null before its first entry. */
-export function findStageOnDate(
-  history: readonly StageChange[],
-  date: IsoDate
-): Stage | null {
-  return history.findLast(change => change.date <= date)?.to ?? null;
 }
 
 export function formatDaysApart(first: IsoDate, second: IsoDate): string {

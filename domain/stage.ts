@@ -91,3 +91,11 @@ export function getStageSequence(stage: Stage): readonly Stage[] {
 export function isSowingStage(stage: Stage | undefined): boolean {
   return stage === 'seed' || stage === 'germinating';
 }
+
+/** `history` is in date order. Returns null before its first entry. */
+export function findStageOnDate(
+  history: readonly StageChange[],
+  date: IsoDate
+): Stage | null {
+  return history.findLast(change => change.date <= date)?.to ?? null;
+}

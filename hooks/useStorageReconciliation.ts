@@ -15,7 +15,7 @@ export function useStorageReconciliation(): void {
         photoStorage.reconcileStorage(),
       ]).catch((error: unknown) => {
         console.warn(
-          'reconcileStorage failed; it runs again at next launch',
+          'deleteTemporaryFiles or reconcileStorage failed; both run again at the next launch',
           error
         );
       });

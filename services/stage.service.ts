@@ -3,6 +3,7 @@ import type { Adapters } from '@/adapters/adapters';
 import type { SqlConnection } from '@/adapters/sqlConnection';
 import { createRecordDateSchema } from '@/domain/fields';
 import {
+  findStageOnDate,
   isTiedToStartDate,
   type Stage,
   type StageChange,
@@ -140,8 +141,7 @@ export class StageService {
         const history = historiesByPlant.get(plantId) ?? [];
         const latestDate = history.at(-1)?.date ?? getPlant(plantId).startDate;
         const date = requestedDate ?? getLaterDate(today, latestDate);
-        const from =
-          history.findLast(change => change.date <= date)?.to ?? null;
+        const from = findStageOnDate(history, date);
         return {
           id: this.adapters.createUuid(),
           plantId,

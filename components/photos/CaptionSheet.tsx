@@ -11,8 +11,8 @@ import { useShowToast } from '@/contexts/ToastContext';
 import { CAPTION_MAX_LENGTH, photoSchema } from '@/domain/photo';
 import type { TimelinePhoto } from '@/domain/photoTimeline';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useUpdateCaption } from '@/hooks/usePhotos';
+import { useRequestClose } from '@/hooks/useRequestClose';
 import { formatDate } from '@/utils/isoDate';
 
 const captionFormSchema = photoSchema.pick({ caption: true });
@@ -24,7 +24,6 @@ interface CaptionSheetProps {
 
 export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactNode {
   const showToast = useShowToast();
-  const confirmDiscard = useConfirmDiscard();
   const updateCaption = useUpdateCaption();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(captionFormSchema),
@@ -39,9 +38,7 @@ export function CaptionSheet({ photo, onClose }: CaptionSheetProps): ReactNode {
       onClose();
     })()
   );
-  const [requestClose] = useAction(async () => {
-    if (draft === photo.caption || (await confirmDiscard())) onClose();
-  });
+  const requestClose = useRequestClose(draft !== photo.caption, onClose);
 
   return (
     <BottomSheet

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StageBadge } from '@/components/stages/StageBadge';
 import { AppText } from '@/components/ui/AppText';
-import { findStageOnDate } from '@/domain/photoTimeline';
+import { findStageOnDate } from '@/domain/stage';
 import { useStageHistory } from '@/hooks/useStages';
 import { SPACING } from '@/theme/tokens';
 import type { IsoDate } from '@/utils/isoDate';

@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image } from 'expo-image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -10,7 +10,6 @@ const MISSING_FILE_LABEL = 'Photo file is missing';
 
 interface PhotoImageProps {
   uri: string;
-  contentFit?: ImageContentFit;
   /**
    * For a large or zoomable photo. Otherwise the file is decoded only at the
    * size that fits inside the frame.
@@ -22,7 +21,6 @@ interface PhotoImageProps {
 /** Shows a private photo file, or a placeholder when it fails to load. */
 export function PhotoImage({
   uri,
-  contentFit = 'cover',
   isFullResolution = false,
   style,
 }: PhotoImageProps): ReactNode {
@@ -53,7 +51,7 @@ export function PhotoImage({
     <View style={[styles.frame, style]}>
       <Image
         source={fileSystem.getImageSource(uri)}
-        contentFit={contentFit}
+        contentFit="cover"
         recyclingKey={uri}
         enforceEarlyResizing={!isFullResolution}
         allowDownscaling={!isFullResolution}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useToday } from '@/contexts/TodayContext';
 import {
-  formatPlantAge,
+  formatPlantDayRange,
   formatWeekRange,
   type PhotoWeek,
 } from '@/domain/photoTimeline';
@@ -18,7 +18,7 @@ export function WeekHeading({ plant, week }: WeekHeadingProps): ReactNode {
   return (
     <DateHeading
       title={formatWeekRange(week.weekStartDate, today)}
-      plantAge={formatPlantAge(plant.startDate, week)}
+      plantAge={formatPlantDayRange(plant.startDate, week)}
       plantId={plant.id}
       stageDate={week.lastPhotoDate}
     />

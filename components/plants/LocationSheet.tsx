@@ -5,8 +5,8 @@ import { Button } from '@/components/ui/Button';
 import { useShowToast } from '@/contexts/ToastContext';
 import { plantFieldsSchema } from '@/domain/plant';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
 import { useChangeLocation } from '@/hooks/usePlants';
+import { useRequestClose } from '@/hooks/useRequestClose';
 import { formatCount } from '@/utils/numberFormat';
 import { LocationField } from './LocationField';
 
@@ -19,12 +19,9 @@ export function LocationSheet({
   onClose,
   ...formProps
 }: LocationFormProps & { onClose: () => void }): ReactNode {
-  const confirmDiscard = useConfirmDiscard();
   const [isDirty, setIsDirty] = useState(false);
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useRequestClose(isDirty, onClose);
 
   return (
     <BottomSheet

@@ -21,7 +21,7 @@ import {
   type CareSource,
 } from '@/domain/quickCheckIn';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useRequestClose } from '@/hooks/useRequestClose';
 import { SPACING } from '@/theme/tokens';
 import { toggleItem } from '@/utils/collections';
 import { formatDate } from '@/utils/isoDate';
@@ -46,7 +46,6 @@ export function BulkCheckInSheet({
   onClose,
 }: BulkCheckInSheetProps): ReactNode {
   const today = useToday();
-  const confirmDiscard = useConfirmDiscard();
   const [careSource, setCareSource] = useState(getDefaultCareSource(plants));
   const [uncheckedIds, setUncheckedIds] = useState<string[]>([]);
   const sharedCareForm = useForm({
@@ -73,9 +72,7 @@ export function BulkCheckInSheet({
       : saveCare(null)
   );
 
-  async function requestClose(): Promise<void> {
-    if (!hasEdits || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useRequestClose(hasEdits, onClose);
 
   return (
     <BottomSheet

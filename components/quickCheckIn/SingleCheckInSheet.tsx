@@ -15,7 +15,7 @@ import type { Care, CheckInInput } from '@/domain/checkIn';
 import { getWeekNumber, type PlantSummary } from '@/domain/plant';
 import { buildCareCheckIn, isStarted } from '@/domain/quickCheckIn';
 import { useAction } from '@/hooks/useAction';
-import { useConfirmDiscard } from '@/hooks/useConfirmDiscard';
+import { useRequestClose } from '@/hooks/useRequestClose';
 import { SPACING } from '@/theme/tokens';
 import { formatRecentDate } from '@/utils/isoDate';
 import { joinWithDots } from '@/utils/text';
@@ -34,7 +34,6 @@ export function SingleCheckInSheet({
 }: SingleCheckInSheetProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const confirmDiscard = useConfirmDiscard();
   const { id: plantId, nickname, startDate, lastCare } = plant;
   const form = useForm({
     resolver: zodResolver(careFormSchema),
@@ -52,9 +51,7 @@ export function SingleCheckInSheet({
     navigation.navigate('CheckInForm', { plantId, initialCare });
   }
 
-  async function requestClose(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const requestClose = useRequestClose(isDirty, onClose);
 
   return (
     <BottomSheet

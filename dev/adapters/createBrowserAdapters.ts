@@ -1,6 +1,7 @@
 import type { Adapters } from '@/adapters/adapters';
 import type { BackButton, Clock } from '@/adapters/device';
 import appConfiguration from '@/app.json';
+import { createFakeBackButton } from '@/test/fakes/fakeBackButton';
 import { createMemoryKeyValueStorage } from '@/test/fakes/memoryKeyValueStorage';
 import { openMemorySqlConnection } from '@/test/fakes/memorySqlConnection';
 import { toIsoDate } from '@/utils/isoDate';
@@ -20,18 +21,11 @@ import { applyDatabaseFault } from './databaseFaults';
 
 /** The Escape key stands in for Android's back button. */
 function createEscapeKeyBackButton(): BackButton {
-  let listeners: (() => void)[] = [];
+  const backButton = createFakeBackButton();
   window.addEventListener('keyup', event => {
-    if (event.key === 'Escape') listeners.at(-1)?.();
+    if (event.key === 'Escape') backButton.emitPress();
   });
-  return {
-    addListener(listener) {
-      listeners.push(listener);
-      return () => {
-        listeners = listeners.filter(other => other !== listener);
-      };
-    },
-  };
+  return backButton;
 }
 
 export function createBrowserAdapters({

@@ -1,8 +1,7 @@
 import {
-  findStageOnDate,
   formatDaysApart,
   formatPhotoLabel,
-  formatPlantAge,
+  formatPlantDayRange,
   formatWeekRange,
   groupPhotosByWeek,
 } from '@/domain/photoTimeline';
@@ -55,25 +54,10 @@ it.each([
   'formats the age in photos from %s to %s as %p',
   (firstPhotoDate, lastPhotoDate, expected) => {
     expect(
-      formatPlantAge('2026-03-04', { firstPhotoDate, lastPhotoDate })
+      formatPlantDayRange('2026-03-04', { firstPhotoDate, lastPhotoDate })
     ).toBe(expected);
   }
 );
-
-it.each([
-  ['2026-02-28', null],
-  ['2026-03-01', 'seedling'],
-  ['2026-05-09', 'seedling'],
-  ['2026-05-10', 'flowering'],
-])('finds the stage on %s to be %p', (date, expected) => {
-  const history = [
-    { date: '2026-03-01', to: 'seedling' },
-    { date: '2026-05-10', to: 'vegetative' },
-    { date: '2026-05-10', to: 'flowering' },
-  ];
-
-  expect(findStageOnDate(history, date)).toBe(expected);
-});
 
 it.each([
   ['2026-03-23', '2026-03-23', 'Same day'],

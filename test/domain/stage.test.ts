@@ -1,4 +1,8 @@
-import { getStagePeriods, getStageSequence } from '@/domain/stage';
+import {
+  findStageOnDate,
+  getStagePeriods,
+  getStageSequence,
+} from '@/domain/stage';
 
 it('gives a stage that is entered twice two periods', () => {
   const history = [
@@ -29,4 +33,19 @@ it.each([
   const sequence = getStageSequence(stage);
 
   expect(sequence[sequence.indexOf(stage) + 1]).toBe(expected);
+});
+
+it.each([
+  ['2026-02-28', null],
+  ['2026-03-01', 'seedling'],
+  ['2026-05-09', 'seedling'],
+  ['2026-05-10', 'flowering'],
+])('finds the stage on %s to be %p', (date, expected) => {
+  const history = [
+    { date: '2026-03-01', to: 'seedling' },
+    { date: '2026-05-10', to: 'vegetative' },
+    { date: '2026-05-10', to: 'flowering' },
+  ];
+
+  expect(findStageOnDate(history, date)).toBe(expected);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createFakeBackButton } from './fakeBackButton';
 import { createFakeDocumentPicker, createFakeSharing } from './fakeDocuments';
 import { createFakeImageEncoder, createFakePhotoPicker } from './fakePhotos';
 import { MemoryFileSystem } from './memoryFileSystem';
@@ -9,19 +10,6 @@ import { openMemorySqlConnection } from './memorySqlConnection';
 function createFakeClock() {
   const clock = { now: new Date(2026, 7, 15, 12), getNow: () => clock.now };
   return clock;
-}
-
-function createFakeBackButton() {
-  let listeners = [];
-  return {
-    addListener(listener) {
-      listeners.push(listener);
-      return () => {
-        listeners = listeners.filter(other => other !== listener);
-      };
-    },
-    emitPress: () => listeners.at(-1)?.(),
-  };
 }
 
 /** Every `openSqlConnection` call returns `connection`, so data outlives a remount. */
